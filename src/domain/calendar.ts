@@ -1,0 +1,41 @@
+import {
+	addMonths,
+	differenceInCalendarDays,
+	getDaysInMonth,
+	lightFormat,
+	parseISO,
+	setDate,
+} from 'date-fns';
+
+/** `2027-01` */
+export type Month = string;
+/** `2027-01-06` */
+export type Day = string;
+/** `2027-01-06T18:30:00` on the user's wall clock, so it stays in its month when the phone travels. */
+export type LocalTime = string;
+
+export const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+export const toLocalTime = (date: Date): LocalTime => lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss");
+export const toDate = (when: Month | Day | LocalTime): Date => parseISO(when);
+
+export const monthOf = (when: Day | LocalTime): Month => when.slice(0, 7);
+export const dayOf = (when: LocalTime): Day => when.slice(0, 10);
+export const dayNumber = (when: Day | LocalTime): number => Number(when.slice(8, 10));
+export const dayIn = (month: Month, day: number): Day => `${month}-${String(day).padStart(2, '0')}`;
+export const daysIn = (month: Month): number => getDaysInMonth(toDate(month));
+
+export function shiftMonth(month: Month, by: number): Month {
+	return lightFormat(addMonths(toDate(month), by), 'yyyy-MM');
+}
+
+/** `count` months, oldest first, ending with `last`. */
+export function monthsUpTo(last: Month, count: number): Month[] {
+	return Array.from({ length: count }, (_, index) => shiftMonth(last, index - count + 1));
+}
+
+/** 0 on payday itself. */
+export function daysToPayday(today: Day, salaryDay: number): number {
+	const date = toDate(today);
+	const payday = addMonths(setDate(date, salaryDay), dayNumber(today) > salaryDay ? 1 : 0);
+	return differenceInCalendarDays(payday, date);
+}
