@@ -64,7 +64,8 @@ export const RECORDS = {
 		plannedAmount: amount,
 		/** The part of `plannedAmount` that was moved in (or out, if negative) for this month only. */
 		movedAmount: signedAmount,
-		origin: z.enum(['copied', 'edited']),
+		/** `moved` marks a line that exists only because budget was moved into it. */
+		origin: z.enum(['copied', 'edited', 'moved']),
 	}),
 	transaction: synced({
 		expenseId: id.nullable(),

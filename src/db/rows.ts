@@ -1,0 +1,68 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { monthOf } from '@/domain/calendar';
+import { RECORDS, type Entity, type Row } from '@/domain/records';
+import { foldText } from '@/domain/text';
+
+import { TABLES } from './schema';
+
+/** The query builder, as handed to a read or a write. It must not outlive that call. */
+export type Sql = SqliteRemoteDatabase;
+
+/** Literal, not bound: SQLite only uses a partial index when it can see that the terms agree. */
+export const isLive = (table: { deleted: SQLiteColumn }): SQL => sql`${table.deleted} = 0`;
+
+/** One parameter however many values there are. */
+export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
+	sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+
+/** The synced rows of one entity, deleted ones too unless `where` says otherwise. */
+export function selectRows<E extends Entity>(
+	db: Sql,
+	entity: E,
+	where?: SQL,
+	page?: { orderBy: SQL[]; limit: number }
+): Promise<Row<E>[]> {
+	const table: SQLiteTable = TABLES[entity];
+	const columns = Object.entries(getTableColumns(table)).filter(
+		([name]) => name in RECORDS[entity].shape
+	);
+	const query = db.select(Object.fromEntries(columns)).from(table).where(where);
+	return (page ? query.orderBy(...page.orderBy).limit(page.limit) : query).all() as Promise<
+		Row<E>[]
+	>;
+}
+
+export function findRows<E extends Entity>(db: Sql, entity: E, ids: readonly string[]) {
+	return selectRows(db, entity, isAmong(TABLES[entity].id, ids));
+}
+
+/** Null when the row is missing or deleted. */
+export async function findRow<E extends Entity>(
+	db: Sql,
+	entity: E,
+	id: string
+): Promise<Row<E> | null> {
+	const [row] = await findRows(db, entity, [id]);
+	return row && !row.deleted ? row : null;
+}
+
+const withIndexColumns = (row: Row) =>
+	'merchant' in row
+		? { ...row, month: monthOf(row.occurredAt), foldedMerchant: foldText(row.merchant) }
+		: row;
+
+/** Inserts or replaces any number of rows in one statement. Only the writer calls this. */
+export async function storeRows(db: Sql, entity: Entity, rows: readonly Row[]): Promise<void> {
+	const table: SQLiteTable = TABLES[entity];
+	const columns = Object.keys(getTableColumns(table));
+	const names = sql.raw(columns.map(toSnakeCase).join(', '));
+	const values = sql.raw(columns.map((column) => `value ->> '${column}'`).join(', '));
+	const json = JSON.stringify(rows.map(withIndexColumns));
+	await db.run(
+		sql`insert or replace into ${table} (${names}) select ${values} from json_each(${json})`
+	);
+}

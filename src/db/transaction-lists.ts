@@ -1,0 +1,107 @@
+import { and, between, count, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Day, Month } from '@/domain/calendar';
+import { merchantKey, sameMerchant } from '@/domain/match/merchant-key';
+import { readAmount } from '@/domain/money';
+import type { Transaction } from '@/domain/records';
+import { foldText } from '@/domain/text';
+
+import { isAmong, isLive, selectRows, type Sql } from './rows';
+import { transactions } from './schema';
+
+export type TransactionFilter = {
+	month?: Month;
+	/** Null asks for the unassigned ones. */
+	expenseId?: string | null;
+	/** Part of a merchant's name, or an amount. */
+	search?: string;
+};
+export type PageEnd = Pick<Transaction, 'occurredAt' | 'id'>;
+
+/** Hops along the index from one expense to the next, so it costs nothing per transaction. */
+const MISSING_EXPENSES = sql`(
+	with recursive used(id) as (
+		select min(expense_id) from transactions where deleted = 0
+		union all
+		select (select min(expense_id) from transactions where deleted = 0 and expense_id > used.id)
+		from used where id is not null
+	)
+	select id from used where id not in (select id from expenses where not deleted)
+)`;
+
+const isUnassigned = or(
+	isNull(transactions.expenseId),
+	sql`${transactions.expenseId} in ${MISSING_EXPENSES}`
+);
+
+function matching(search: string): SQL | undefined {
+	const words = foldText(search).split(' ').filter(Boolean);
+	const byName = and(...words.map((word) => sql`instr(${transactions.foldedMerchant}, ${word})`));
+	const amount = readAmount(search);
+	if (!('minor' in amount)) return byName;
+	// "125" finds 125.50 too.
+	const least = Math.abs(amount.minor);
+	const most = least % 100 === 0 ? least + 99 : least;
+	return or(byName, sql`abs(${transactions.amount}) between ${least} and ${most}`);
+}
+
+function filtered({ month, expenseId, search = '' }: TransactionFilter): SQL | undefined {
+	return and(
+		isLive(transactions),
+		month === undefined ? undefined : between(transactions.occurredAt, month, `${month}-32`),
+		expenseId === null ? isUnassigned : undefined,
+		typeof expenseId === 'string' ? eq(transactions.expenseId, expenseId) : undefined,
+		matching(search)
+	);
+}
+
+/** Newest first. `after` is the last row of the page before. */
+export function readTransactionPage(
+	db: Sql,
+	filter: TransactionFilter,
+	limit: number,
+	after?: PageEnd
+): Promise<Transaction[]> {
+	const older =
+		after &&
+		sql`(${transactions.occurredAt}, ${transactions.id}) < (${after.occurredAt}, ${after.id})`;
+	return selectRows(db, 'transaction', and(filtered(filter), older), {
+		orderBy: [desc(transactions.occurredAt), desc(transactions.id)],
+		limit,
+	});
+}
+
+export async function countTransactions(db: Sql, filter: TransactionFilter): Promise<number> {
+	const [row] = await db.select({ total: count() }).from(transactions).where(filtered(filter));
+	return row?.total ?? 0;
+}
+
+/** The saved transactions that a paste from these days could repeat. */
+export function readTransactionsOn(db: Sql, days: readonly Day[]): Promise<Transaction[]> {
+	const onThoseDays = sql`${transactions}.rowid in (
+		select saved.rowid from json_each(${JSON.stringify([...new Set(days)])}) day
+		cross join transactions saved
+		where saved.deleted = 0 and saved.occurred_at between day.value and day.value || 'U'
+	)`;
+	return selectRows(db, 'transaction', onThoseDays);
+}
+
+/** The unassigned transactions from the same merchant, however it was spelled. */
+export async function readUnassignedFrom(db: Sql, merchant: string): Promise<Transaction[]> {
+	const key = merchantKey(merchant);
+	if (key === '') return [];
+	const unassigned = filtered({ expenseId: null });
+	const names = await db
+		.selectDistinct({ name: transactions.merchant })
+		.from(transactions)
+		.where(unassigned);
+	const spellings = names
+		.map(({ name }) => name)
+		.filter((name) => sameMerchant(key, merchantKey(name)));
+	if (spellings.length === 0) return [];
+	return selectRows(
+		db,
+		'transaction',
+		and(unassigned, isAmong(transactions.merchant, spellings))
+	);
+}

@@ -1,0 +1,84 @@
+import { sql } from 'drizzle-orm';
+
+import { RECORDS, supersedes, type Entity, type Row } from '@/domain/records';
+
+import { findRows, storeRows, type Sql } from './rows';
+import { pendingOps, syncState } from './schema';
+
+/** A row as an edit gives it: the writer stamps it, and it is live unless it says otherwise. */
+export type Draft<E extends Entity> = Omit<Row<E>, 'updatedAt' | 'deleted'> & { deleted?: boolean };
+
+/** The one way that rows change. It lives for one transaction. */
+export class Writer {
+	readonly changed = new Set<Entity>();
+
+	constructor(
+		readonly sql: Sql,
+		readonly now: Date,
+		readonly newId: () => string
+	) {}
+
+	/** An edit. Its stamp exceeds that of the row it replaces, even when this clock is slow. */
+	async save<E extends Entity>(entity: E, drafts: readonly Draft<E>[]): Promise<void> {
+		const replaced = await this.stored(entity, drafts);
+		const rows = drafts.map((draft) => ({
+			...draft,
+			deleted: draft.deleted ?? false,
+			updatedAt: Math.max(this.now.getTime(), (replaced.get(draft.id)?.updatedAt ?? 0) + 1),
+		}));
+		await this.saveStamped(entity, rows as Row<E>[]);
+	}
+
+	/** Changes some fields of the rows that exist. `{ deleted: true }` is how rows are deleted. */
+	async patch<E extends Entity>(
+		entity: E,
+		ids: readonly string[],
+		fields: Partial<Draft<E>>
+	): Promise<void> {
+		const rows = await findRows(this.sql, entity, ids);
+		await this.save(
+			entity,
+			rows.map((row) => ({ ...row, ...fields }))
+		);
+	}
+
+	/** A local change whose stamp the caller chose. It is queued only if there is an account. */
+	async saveStamped<E extends Entity>(entity: E, rows: readonly Row<E>[]): Promise<void> {
+		if (rows.length === 0) return;
+		await storeRows(
+			this.sql,
+			entity,
+			rows.map((row) => RECORDS[entity].parse(row))
+		);
+		const ids = JSON.stringify(rows.map((row) => row.id));
+		await this.sql.run(sql`
+			insert or replace into ${pendingOps} (entity, row_id)
+			select ${entity}, value from json_each(${ids}) where exists (select 1 from ${syncState})`);
+		this.changed.add(entity);
+	}
+
+	/** Rows from the server. Each is kept only if it wins, and none is queued. */
+	async accept<E extends Entity>(entity: E, rows: readonly Row<E>[]): Promise<void> {
+		const stored = await this.stored(entity, rows);
+		const winners = rows.filter((row) => {
+			const holder = stored.get(row.id);
+			return !holder || supersedes(row, holder);
+		});
+		if (winners.length === 0) return;
+		await storeRows(this.sql, entity, winners);
+		this.changed.add(entity);
+	}
+
+	private async stored(
+		entity: Entity,
+		rows: readonly { id: string }[]
+	): Promise<Map<string, Row>> {
+		if (rows.length === 0) return new Map();
+		const found = await findRows(
+			this.sql,
+			entity,
+			rows.map((row) => row.id)
+		);
+		return new Map(found.map((row) => [row.id, row]));
+	}
+}

@@ -1,0 +1,15 @@
+import Sqlite from 'better-sqlite3';
+
+export function nodeConnection(file = ':memory:') {
+	const sqlite = new Sqlite(file);
+	return {
+		async query(text, params) {
+			const statement = sqlite.prepare(text);
+			if (statement.reader) return statement.raw().all(params);
+			statement.run(params);
+			return [];
+		},
+		exec: async (script) => void sqlite.exec(script),
+		close: async () => void sqlite.close(),
+	};
+}
