@@ -1,0 +1,43 @@
+import { toDate, type LocalTime } from '../calendar';
+import { tidyParagraphs } from '../text';
+import { splitBurst } from './burst';
+import { splitChat } from './chat';
+import { joinMoney } from './figures';
+import { lookUp } from './lexicon';
+import { markPurposes } from './purposes';
+import { readMessage } from './read-message';
+import type { Reading } from './reading';
+import { scan } from './scan';
+import { markSentences } from './sentences';
+import { joinSpelledDates } from './spelled-dates';
+
+export const PASTE_LIMITS = { characters: 100_000, messages: 200 };
+
+const RARE_LINE_END = /[\v\f\u0085\u2028\u2029]/g;
+const JOINER_OUTSIDE_EMOJI = /\u200d(?![\ud800-\udbff\u2600-\u27bf])/g;
+
+function tokenise(text: string, homeCurrency: string) {
+	const words = markSentences(joinSpelledDates(lookUp(scan(text))));
+	return markPurposes(joinMoney(words, homeCurrency));
+}
+
+/** Reads every bank message in a paste. docs/paste.md describes the stages. */
+export function readPaste(
+	text: string,
+	{ now, homeCurrency }: { now: LocalTime; homeCurrency: string }
+): { readings: Reading[] } | { refused: keyof typeof PASTE_LIMITS } {
+	if (text.length > PASTE_LIMITS.characters) return { refused: 'characters' };
+	const tidy = tidyParagraphs(
+		text.replace(RARE_LINE_END, '\n').replace(JOINER_OUTSIDE_EMOJI, '')
+	);
+	const messages = splitChat(tidy).flatMap((post) =>
+		splitBurst(tokenise(post, homeCurrency)).map((tokens) => ({ post, tokens }))
+	);
+	if (messages.length > PASTE_LIMITS.messages) return { refused: 'messages' };
+	const today = toDate(now);
+	return {
+		readings: messages.map(({ post, tokens }) =>
+			readMessage(post, tokens, today, homeCurrency)
+		),
+	};
+}
