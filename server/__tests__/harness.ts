@@ -89,9 +89,11 @@ export function runCommand(t, env, args = []) {
 	return { ended, stop, printed, address: () => printed(/http:\S+(?=\n)/) };
 }
 
+/** Moves this process's clock on, until the test ends. */
 export function travel(t, milliseconds) {
 	const now = Date.now;
-	t.mock.method(Date, 'now', () => now() + milliseconds);
+	Date.now = () => now() + milliseconds;
+	defer(t, () => (Date.now = now));
 }
 
 export async function call({ url }, method, path, { body, token, headers } = {}) {
@@ -129,6 +131,9 @@ export function device(server, { token }) {
 		},
 	};
 }
+
+export const tryPassword = async (server, email, password, headers) =>
+	outcome(await post(server, API.password, { email, password }, headers));
 
 export const signedIn = async (server, email = SARA, password) =>
 	device(server, await server.signIn(email, password));
