@@ -1,35 +1,44 @@
 import { foldText } from '../text';
-import type { Topic } from './catalog';
+import { homesOf, topicOf, type Kind, type Topic } from './catalog';
 import { brands, expenseWords, wholeNames } from './vocabulary';
-import { bareWords, findPhrases, isArabic, lazySet, phraseId, wordsOf } from './words';
+import { bareWords, findPhrases, isArabic, lazySet, phraseId, singular, wordsOf } from './words';
 
 /** Words that say nothing of what an expense is for. */
 const FILLERS = lazySet(`
-	my, our, a, of, for, to, monthly, weekly, daily, yearly, annual, bill, payment, fee, cost, expense,
-	spending, budget, money, stuff, other, misc, general, plan, فاتورة، مصاريف، مصروفات، رسوم، شهري،
-	شهرية، يومي، يومية، أسبوعي، أسبوعية، سنوي، ميزانية، تكاليف، أخرى، متفرقات، عام، عامة`);
+	my, our, a, of, for, to, monthly, weekly, daily, yearly, annual, payment, fee, cost, expense,
+	spending, budget, money, stuff, other, misc, general, plan, membership, supply, item, salary,
+	مصاريف، مصروف، مصروفات، رسوم، شهري، شهرية، شهر، يومي، يومية، أسبوعي، أسبوعية، سنوي،
+	ميزانية، تكاليف، أخرى، متفرقات، عام، عامة، راتب، أغراض، مستلزمات`);
 
 /** "Car loan" is a loan, and "Dog food" is for the dog, whichever word comes last. */
-const OVERRIDING: readonly string[] = ['savings', 'loan', 'insurance', 'pets', 'charity'];
-/** These mostly say whose or where: "Home internet", "Clothes for the kids". */
-const YIELDING: readonly string[] = ['home', 'car', 'children', 'family', 'shopping', 'bills'];
+const OVERRIDING: readonly Topic[] = ['savings', 'loan', 'insurance', 'pets', 'charity'];
+/** These add nothing to another topic: "Home internet", "Grocery shopping", "اشتراك النادي". */
+const SILENT: readonly Topic[] = ['home', 'shopping', 'bills', 'subscriptions'];
+/** These say whose it is: "Clothes for the kids". */
+const OWNERS: readonly Topic[] = ['car', 'children', 'family'];
 
 /** One thing that an expense is for. "Water & electricity" has two. */
 export type Subject = {
 	words: string[];
-	/** The words that are no topic's name: a brand, a person, a place. */
+	/** The words that name no kind of expense: a brand, a person, a place. */
 	ownWords: string[];
-	topic: Topic | null;
-	/** The place of the topic's word in its list of names. */
+	kind: Kind | null;
+	/** The place of the kind's word in its list of names. */
 	rank: number;
-	/** Nothing narrows the topic down, as "Kids" does in "Kids clothes". */
+	/** Nothing narrows the kind down, as "Kids" does in "Kids clothes". */
 	plain: boolean;
-	/** The topic of the brand that it is named after. */
-	brand: Topic | null;
+	/** The kind of the brand that it is named after. */
+	brand: Kind | null;
 };
 
-const weight = (topic: Topic | null): number =>
-	Number(OVERRIDING.includes(topic ?? '')) - Number(YIELDING.includes(topic ?? ''));
+const isAmong = (topics: readonly Topic[], kind: Kind | null): boolean =>
+	kind !== null && topics.includes(topicOf(kind));
+
+function weight(kind: Kind | null): number {
+	if (isAmong(OVERRIDING, kind)) return 2;
+	if (isAmong(SILENT, kind)) return kind === 'home' ? -2 : -1;
+	return isAmong(OWNERS, kind) ? 0 : 1;
+}
 
 function readSubject(text: string): Subject {
 	const all = bareWords(wordsOf(text));
@@ -37,22 +46,29 @@ function readSubject(text: string): Subject {
 	const isKnown = (index: number) =>
 		found.some(({ start, end }) => start <= index && index < end);
 	const isOwn = (word: string, index: number) =>
-		!isKnown(index) && !FILLERS().has(phraseId([word])) && !/^\d+$/.test(word);
+		!isKnown(index) && !FILLERS().has(singular(word)) && !/^\d+$/.test(word);
 	const ownWords = all.filter(isOwn);
 
 	// The head word comes first in Arabic and in "Gifts for mum", and last in "School books".
 	const headFirst = isArabic(all[0] ?? '') || all.includes('for');
-	const head = (headFirst ? [...found] : [...found].reverse()).sort(
-		(a, b) => weight(b.value.topic) - weight(a.value.topic)
-	)[0]?.value;
-	const brand = findPhrases(ownWords, brands())[0]?.value ?? wholeNames().get(phraseId(ownWords));
+	const meanings = found.map(({ value }) => value);
+	const [head] = (headFirst ? meanings : meanings.reverse()).sort(
+		(a, b) => weight(b.kind) - weight(a.kind)
+	);
+	const kind = head?.kind ?? null;
+	const addsNothing = (other: Kind | null) =>
+		isAmong(SILENT, other) ||
+		(kind !== null && other !== null && homesOf(kind).includes(other));
+	const brand = findPhrases(all, brands()).find(({ start, end }) =>
+		all.slice(start, end).some((word) => ownWords.includes(word))
+	);
 	return {
 		words: all.filter((word, index) => isKnown(index) || isOwn(word, index)),
 		ownWords,
-		topic: head?.topic ?? null,
+		kind,
 		rank: head?.rank ?? 0,
-		plain: ownWords.length === 0 && found.every(({ value }) => value.topic === head?.topic),
-		brand: brand?.topic ?? null,
+		plain: ownWords.length === 0 && meanings.every((meaning) => addsNothing(meaning.kind)),
+		brand: (brand?.value ?? wholeNames().get(phraseId(ownWords)))?.kind ?? null,
 	};
 }
 

@@ -67,7 +67,8 @@ function cleanOnce(merchant: string): string {
 	const words = wordsOf(
 		withoutProcessor(text)
 			.replace(DOMAIN, '$1 ')
-			.replace(/\bco[ -]op/g, 'coop')
+			// The "co" of CO-OP is no company, and the "us" of TOYS R US no country.
+			.replace(/\b(co)[ -](op)|\b(r) (us)\b/g, '$1$2$3$4')
 			.replace(/\bx{3,}(?![a-z])/g, ' ')
 	)
 		.map(withoutNumber)

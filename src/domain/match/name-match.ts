@@ -1,10 +1,10 @@
-import { NEXT_BEST, type Topic } from './catalog';
+import type { Kind } from './catalog';
 import type { Subject } from './expense-name';
 import { COMMON_WORDS, GIVEN_NAMES, PLACES, SIDELINES } from './name-parts';
 import { singular } from './words';
 
-/** A merchant's bare words and what it sells. */
-export type Payee = { words: string[]; topic: Topic | null; mayBeCut: boolean };
+/** A merchant's bare words, and the kinds of expense that can take it, its own first. */
+export type Payee = { words: string[]; homes: Kind[]; mayBeCut: boolean };
 
 /** Shorter words differ by one letter too easily: SASCO and SACO, MOBILY and MOBILE. */
 const SHORTEST_MISSPELLING = 7;
@@ -51,28 +51,21 @@ export function nameScore(subject: Subject, payee: Payee): number {
 	const whole = locate(subject.words, payee);
 	if (whole?.start === 0 && whole.end === payee.words.length) return 1;
 
-	const fitsTopic =
-		subject.topic !== null &&
-		payee.topic !== null &&
-		(subject.topic === payee.topic || NEXT_BEST[payee.topic]?.includes(subject.topic) === true);
+	const { kind, brand, ownWords } = subject;
+	const [sells = null] = payee.homes;
+	const fitsKind = kind !== null && payee.homes.includes(kind);
 	// "Rent" is not BUDGET RENT A CAR, and "Home" is not HOME BAKERY.
-	if (subject.ownWords.length === 0) {
-		return whole !== null && subject.topic === payee.topic ? 0.1 : 0;
-	}
+	if (ownWords.length === 0) return whole !== null && fitsKind && kind === sells ? 0.1 : 0;
 
-	const span = whole ?? locate(subject.ownWords, payee);
+	const span = whole ?? locate(ownWords, payee);
 	if (span === null || SIDELINES().has(payee.words[span.end] ?? '')) return 0;
-	if (subject.brand !== null && subject.brand !== payee.topic) return 0;
+	if (brand !== null && brand !== sells) return 0;
 	const share = (span.end - span.start) / payee.words.length;
+	if (brand !== null) return whole === null ? share * 0.9 : share;
+
 	// "Jeddah trip" is not JEDDAH BAKERY, and "Sara" is not SARA PHARMACY.
-	if (subject.ownWords.every(isOrdinary)) {
-		const isPerson =
-			payee.topic === null && subject.ownWords.every((word) => GIVEN_NAMES().has(word));
-		return (isPerson && span.start === 0 && subject.topic === null) ||
-			(whole !== null && fitsTopic)
-			? share / 2
-			: 0;
-	}
-	if (whole !== null) return share;
-	return fitsTopic || subject.brand !== null || share === 1 ? share * 0.9 : 0;
+	if (sells !== null && !fitsKind) return 0;
+	if (ownWords.every(isOrdinary)) return whole !== null && fitsKind ? share : 0;
+	if (whole !== null) return span.start === 0 || share >= 0.5 ? share : 0;
+	return fitsKind || share === 1 ? share * 0.9 : 0;
 }

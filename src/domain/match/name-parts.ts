@@ -1,7 +1,7 @@
 import { lazySet } from './words';
 
-// PROCESSORS to COMMON_WORDS shape the merchant key, which is stored: a new entry that changes the
-// key of a name leaves the rule learned for that name unmatched until it is taught again.
+// The lists down to COMMON_WORDS shape the merchant key, which is stored. An entry that changes a
+// name's key can leave the rule for that name unmatched until it is taught again.
 
 /** Payment processors, dropped wherever they lead a name. */
 export const PROCESSORS = lazySet(`
@@ -56,12 +56,12 @@ export const COMMON_WORDS = lazySet(`
 	maktabat, maghsalat, saydaliyat, مطعم، مطاعم، مقهى، كافيه، بوفية، مخبز، مخابز، تموينات، بقالة،
 	أسواق، سوق، سوبر، ماركت، سوبرماركت، صيدلية، صيدليات، محطة، محطات، مكتبة، مغسلة، مستشفى، مجمع،
 	مركز، عيادات، مدارس، مدرسة، جامعة، بنك، مصرف، فندق، متجر، محل، خطوط، طيران، وزارة، أمانة، خدمات،
-	وطنية، عربية، متحدة، عالمية، بن، أبو`);
+	موسم، وطنية، عربية، متحدة، عالمية، بن، أبو`);
 
 /** A word that, after a brand, names another business of the same group: UBER EATS, STC PAY. */
 export const SIDELINES = lazySet(`
 	eats, food, pay, cash, money, wallet, bank, capital, finance, takaful, insurance, prime, fresh,
-	mart, minutes, quik, music, tv, cloud, باي، فود، بنك، تكافل، للتمويل، للتأمين، المالية`);
+	mart, minutes, quik, music, tv, cloud, باي، فود، بنك، تكافل، تمويل، تأمين، مالية`);
 
 /** Transfers name people, and a shared given name says nothing about who was paid. */
 export const GIVEN_NAMES = lazySet(`

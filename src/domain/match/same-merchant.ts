@@ -69,7 +69,7 @@ function isCutOf(short: string, long: string): boolean {
 		// Half the family names start with "al" and one more letter.
 		return !isPerson || (words.length > 1 && !/ (?:al ?|ال)?.?$/.test(short));
 	}
-	if (SIDELINES().has(nextWord)) return false;
+	if (SIDELINES().has(withoutArticle(nextWord))) return false;
 	if (short.length >= LONG_CUT - 1) return true;
 	return !isPerson && (short.length <= SHORT_CUT || words.length > 1);
 }

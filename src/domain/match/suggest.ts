@@ -1,9 +1,9 @@
 import type { Expense } from '../records';
-import { NEXT_BEST, type Topic } from './catalog';
+import { homesOf, type Kind } from './catalog';
 import { subjectsOf, type Subject } from './expense-name';
 import { learnedExpense, type Rule } from './learned';
 import { merchantKey } from './merchant-key';
-import { topicOfKey } from './merchant-topic';
+import { kindOfMerchant } from './merchant-kind';
 import { nameScore } from './name-match';
 import { mayBeCut } from './same-merchant';
 import { bareWords } from './words';
@@ -12,20 +12,23 @@ export type Suggestion = { expenseId: string; reason: 'rule' | 'name' | 'hint' }
 
 type Named = Pick<Expense, 'id' | 'name'>;
 
-/** From 0 to 1: the topic itself, then the topic narrowed down, then each next best topic. */
-function hintScore(subject: Subject, topic: Topic | null): number {
+/** The closest kind first, then the most fitting word; a narrowed name such as "Kids clothes" last. */
+function hintScore({ kind, brand, plain, rank }: Subject, homes: readonly Kind[]): number {
 	// "Netflix subscription" is not where SPOTIFY goes.
-	if (topic === null || subject.topic === null || subject.brand !== null) return 0;
-	if (subject.topic === topic) return subject.plain ? 1 - subject.rank / 1000 : 0.6;
-	const distance = NEXT_BEST[topic]?.indexOf(subject.topic) ?? -1;
-	return distance >= 0 && subject.plain ? 0.5 - distance / 10 - subject.rank / 10_000 : 0;
+	const distance = kind === null || brand !== null ? -1 : homes.indexOf(kind);
+	if (distance < 0) return 0;
+	if (plain) return 1 - distance / 10 - rank / 1000;
+	return distance === 0 ? 0.1 : 0;
 }
 
 function ranked(expenses: readonly Named[], scoreOf: (subject: Subject) => number) {
 	return expenses
-		.map(({ id, name }) => ({ id, score: Math.max(0, ...subjectsOf(name).map(scoreOf)) }))
+		.map(({ id, name }) => {
+			const subjects = subjectsOf(name);
+			return { id, score: Math.max(0, ...subjects.map(scoreOf)), breadth: subjects.length };
+		})
 		.filter(({ score }) => score > 0)
-		.sort((a, b) => b.score - a.score);
+		.sort((a, b) => b.score - a.score || a.breadth - b.breadth);
 }
 
 /**
@@ -39,24 +42,26 @@ export function suggestExpenses(
 ): Suggestion[] {
 	const key = merchantKey(merchant);
 	if (key === '') return [];
-	const topic = topicOfKey(key);
-	const payee = { words: bareWords(key.split(' ')), topic, mayBeCut: mayBeCut(key) };
+	const kind = kindOfMerchant(key);
+	const homes = kind === null ? [] : homesOf(kind);
+	const payee = { words: bareWords(key.split(' ')), homes, mayBeCut: mayBeCut(key) };
 
+	const reasons = new Map<string, Suggestion['reason']>();
 	const learned = learnedExpense(key, rules, (id) =>
 		expenses.some((expense) => expense.id === id)
 	);
-	const reasons = new Map<string, Suggestion['reason']>(
-		learned === null ? [] : [[learned, 'rule']]
-	);
+	if (learned !== null) reasons.set(learned, 'rule');
+
 	const stages = [
 		['name', ranked(expenses, (subject) => nameScore(subject, payee))],
-		['hint', ranked(expenses, (subject) => hintScore(subject, topic))],
+		['hint', ranked(expenses, (subject) => hintScore(subject, homes))],
 	] as const;
-	for (const [reason, [best, second, ...rest]] of stages) {
-		if (reasons.size === 0 && best !== undefined && best.score === second?.score) return [];
-		for (const match of [best, second, ...rest]) {
-			if (match !== undefined && !reasons.has(match.id)) reasons.set(match.id, reason);
-		}
+	for (const [reason, matches] of stages) {
+		const [best, second] = matches;
+		const isTie =
+			second !== undefined && best?.score === second.score && best.breadth === second.breadth;
+		if (isTie && reasons.size === 0) return [];
+		for (const { id } of matches) if (!reasons.has(id)) reasons.set(id, reason);
 	}
 	return Array.from(reasons, ([expenseId, reason]) => ({ expenseId, reason }));
 }

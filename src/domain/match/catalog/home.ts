@@ -1,0 +1,82 @@
+export const HOME = {
+	rent: {
+		icon: 'key-outline',
+		nextBest: ['home'],
+		names: 'rent, housing, accommodation, إيجار، أجار، سكن',
+		merchants: 'ejar, ejari, منصة إيجار، شبكة إيجار',
+		wholeNames: 'إيجار',
+		trades: 'real estate, عقارات، عقارية',
+	},
+	home: {
+		icon: 'home-outline',
+		names: 'home, house, household, بيت، منزل، منزلية',
+	},
+	dwelling: { within: 'home', names: 'apartment, flat, villa, شقة، فيلا' },
+	repairs: {
+		within: 'home',
+		names: `home maintenance, home repairs, house maintenance, plumber, renovation, صيانة البيت،
+			صيانة المنزل، سباكة، ترميم`,
+		merchants: 'saco, ace hardware, ساكو',
+		trades: 'plumbing, building materials, hardware, paints, سباكة، مواد بناء، دهانات',
+	},
+	furniture: {
+		icon: 'bed-outline',
+		nextBest: ['home', 'shopping'],
+		names: 'furniture, furnishing, decor, أثاث، تأثيث، مفروشات، عفش، ديكور',
+		merchants: `ikea, home centre, home center, home box, homes r us, pottery barn, danube home,
+			zara home, ايكيا، هوم سنتر، هوم بوكس`,
+		wholeNames: 'abyat, midas, nice, أبيات، نايس',
+		trades: 'furniture, furnishings, mattress, carpets, أثاث، مفروشات، سجاد، ستائر، أواني',
+	},
+	bills: {
+		icon: 'receipt-outline',
+		names: 'bills, utilities, فواتير، فاتورة، مرافق',
+	},
+	electricity: {
+		icon: 'flash-outline',
+		nextBest: ['bills'],
+		names: 'electricity, electric, power, كهرباء، كهربا، كهرب',
+		merchants: `saudi electricity, saudi electric, saudi energy, alkahraba, dewa, sewa, addc,
+			kahramaa, السعودية للكهرباء، السعودية للطاقة`,
+		wholeNames: 'sec, marafiq, ewa, الكهرباء، فاتورة الكهرباء',
+		trades: 'electricity',
+	},
+	water: {
+		icon: 'water-outline',
+		nextBest: ['bills'],
+		names: 'water, ماء، مياه، موية، مويا',
+		merchants: 'national water, nwc, المياه الوطنية',
+		wholeNames: 'المياه، فاتورة المياه، خدمات المياه',
+	},
+	drinkingWater: {
+		within: 'groceries',
+		names: 'drinking water, bottled water, مياه شرب، موية شرب',
+		merchants: 'berain, nova water, مياه نوفا، بيرين',
+	},
+	phone: {
+		icon: 'phone-portrait-outline',
+		nextBest: ['bills'],
+		names: `phone, mobile, telecom, cell phone, telephone, internet, wifi, broadband, fiber, fibre,
+			recharge, جوال، اتصالات، هاتف، موبايل، تلفون، إنترنت، نت، واي فاي، ألياف، باقة، شحن رصيد`,
+		merchants: `stc, mystc, saudi telecom, mobily, etihad etisalat, virgin mobile, salam mobile,
+			lebara, friendi, red bull mobile, etisalat, ooredoo, batelco, omantel, vodafone, موبايلي،
+			إس تي سي، الاتصالات السعودية، اتحاد اتصالات، ليبارا`,
+		wholeNames: 'zain, du, sawa, jawwy, yaqoot, زين، سوا، جوي، ياقوت',
+		trades: 'telecom, telecommunications',
+	},
+	householdHelp: {
+		icon: 'sparkles-outline',
+		names: `household help, domestic help, domestic worker, maid, housemaid, housekeeper, cleaner,
+			house cleaning, عاملة، عاملة منزلية، عمالة منزلية، خادمة، شغالة`,
+		merchants: 'musaned, justlife, smasco, مساند، سماسكو',
+		trades: 'cleaning services, maids, استقدام',
+	},
+	driver: { within: 'householdHelp', names: 'driver, سائق، سواق' },
+	pets: {
+		icon: 'paw-outline',
+		names: 'pets, cat, dog, vet, حيوانات، حيوانات أليفة، قطة، قطط، قطوة، كلب، بيطري',
+		merchants: 'petzone',
+		trades: `pet, pet clinic, pet salon, pet supermarket, vet, vet clinic, veterinary,
+			veterinary clinic, بيطري، بيطرية، عيادة بيطرية، صيدلية بيطرية، حيوانات أليفة`,
+	},
+} as const;

@@ -1,0 +1,77 @@
+export const SHOPS = {
+	shopping: {
+		icon: 'bag-handle-outline',
+		names: 'shopping, online shopping, purchases, تسوق، مشتريات، تسوق أونلاين، شوبنق',
+		merchants: `amazon, amzn, aliexpress, temu, ebay, trendyol, daiso, miniso, noon ecommerce,
+			noon e commerce, أمازون، علي إكسبرس، تيمو، ترينديول، دايسو`,
+		wholeNames: 'noon, نون',
+	},
+	electronics: {
+		within: 'shopping',
+		names: `electronics, gadgets, devices, appliances, laptop, computer, new phone, iphone, إلكترونيات،
+			أجهزة، لابتوب، جوال جديد، آيفون`,
+		merchants: `united electronics, extra stores, apple store, samsung, huawei, xiaomi, sharaf dg,
+			xcite, virgin megastore, سامسونج، هواوي`,
+		wholeNames: 'extra, almanea, إكسترا، المنيع',
+		trades: 'electronics, computers, appliances, إلكترونيات، كمبيوتر، جوالات',
+	},
+	// Sells books and devices alike, so it leans on neither.
+	jarir: {
+		within: 'shopping',
+		nextBest: ['electronics', 'books'],
+		merchants: 'jarir, jarir bookstore, jarir marketing, جرير، مكتبة جرير',
+	},
+	clothes: {
+		icon: 'shirt-outline',
+		nextBest: ['shopping'],
+		names: 'clothes, clothing, fashion, apparel, shoes, ملابس، لبس، أزياء، كسوة، ثياب، أحذية',
+		merchants: `zara, h m, h and m, hennes mauritz, namshi, shein, centrepoint, centerpoint,
+			max fashion, redtag, 6thstreet, ounass, asos, farfetch, nike, adidas, skechers, foot locker,
+			bershka, stradivarius, pull bear, pull and bear, massimo dutti, american eagle, lc waikiki,
+			uniqlo, primark, shoe mart, زارا، إتش آند إم، نمشي، شي إن، سنتربوينت، رد تاغ، نايكي، أديداس`,
+		wholeNames: 'max, next, mango, splash, gap, puma, aldo, styli, lomar, ماكس، مانجو، لومار',
+		trades: `fashion, clothing, apparel, garments, shoes, footwear, tailor, tailoring, abaya, thobe,
+			khayyat, ملابس، أزياء، أحذية، خياط، خياطة، عبايات، أقمشة`,
+	},
+	subscriptions: {
+		icon: 'repeat-outline',
+		names: 'subscriptions, subs, اشتراكات، اشتراك',
+	},
+	streaming: {
+		within: 'subscriptions',
+		nextBest: ['entertainment'],
+		names: 'streaming, tv, music',
+		merchants: `netflix, spotify, shahid vip, mbc shahid, osn, starzplay, anghami, youtube,
+			youtubepremium, disney plus, prime video, amazon prime, apple music, apple tv, audible, stc tv,
+			jawwy tv, bein, deezer, crunchyroll, نتفلكس، نتفليكس، سبوتيفاي، أنغامي، يوتيوب، أمازون برايم`,
+		wholeNames: 'shahid, tod, disney, شاهد',
+	},
+	apps: {
+		within: 'subscriptions',
+		names: 'apps, software, cloud storage, تطبيقات، برامج',
+		merchants: `itunes, icloud, google one, google storage, google play, google workspace, dropbox,
+			microsoft, adobe, canva, openai, chatgpt, anthropic, github, linkedin, 1password, آيكلاود`,
+		wholeNames: 'apple, notion, أبل',
+	},
+	entertainment: {
+		icon: 'film-outline',
+		names: 'entertainment, fun, leisure, outings, going out, ترفيه، تسلية، طلعات، فعاليات',
+		merchants: `webook, platinumlist, ticketmx, riyadh season, sparkys, chuck e cheese, magic planet,
+			six flags, موسم الرياض، سباركيز`,
+		trades: 'entertainment, amusement, bowling, theme park, water park, museum, ترفيه، ملاهي، بولينج',
+	},
+	cinema: {
+		within: 'entertainment',
+		names: 'cinema, movies, سينما، أفلام',
+		merchants: 'muvi, vox, موفي',
+		wholeNames: 'amc, فوكس',
+		trades: 'cinema, سينما',
+	},
+	games: {
+		within: 'entertainment',
+		names: 'games, gaming, video games, ألعاب، قيمز',
+		merchants: `playstation, psn, xbox, microsoft xbox, nintendo, steamgames, steampowered,
+			steam purchase, epic games, roblox, pubg, بلايستيشن`,
+		wholeNames: 'steam',
+	},
+} as const;
