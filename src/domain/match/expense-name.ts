@@ -1,12 +1,12 @@
 import { foldText } from '../text';
 import { homesOf, topicOf, type Kind, type Topic } from './catalog';
-import { brands, expenseWords, wholeNames } from './vocabulary';
+import { brands, expenseWords, wholeNames, withLatinBrands } from './vocabulary';
 import { bareWords, findPhrases, isArabic, lazySet, phraseId, singular, wordsOf } from './words';
 
 /** Words that say nothing of what an expense is for. */
 const FILLERS = lazySet(`
 	my, our, a, of, for, to, monthly, weekly, daily, yearly, annual, payment, fee, cost, expense,
-	spending, budget, money, stuff, other, misc, general, plan, membership, supply, item, salary,
+	spending, budget, fund, money, stuff, other, misc, general, plan, membership, supply, item, salary,
 	مصاريف، مصروف، مصروفات، رسوم، شهري، شهرية، شهر، يومي، يومية، أسبوعي، أسبوعية، سنوي،
 	ميزانية، تكاليف، أخرى، متفرقات، عام، عامة، راتب، أغراض، مستلزمات`);
 
@@ -20,7 +20,7 @@ const OWNERS: readonly Topic[] = ['car', 'children', 'family'];
 /** One thing that an expense is for. "Water & electricity" has two. */
 export type Subject = {
 	words: string[];
-	/** The words that name no kind of expense: a brand, a person, a place. */
+	/** The brand that it names, or else the words that name no kind of expense: a person, a place. */
 	ownWords: string[];
 	kind: Kind | null;
 	/** The place of the kind's word in its list of names. */
@@ -63,8 +63,10 @@ function readSubject(text: string): Subject {
 		all.slice(start, end).some((word) => ownWords.includes(word))
 	);
 	return {
-		words: all.filter((word, index) => isKnown(index) || isOwn(word, index)),
-		ownWords,
+		words: withLatinBrands(all.filter((word, index) => isKnown(index) || isOwn(word, index))),
+		ownWords: withLatinBrands(
+			brand === undefined ? ownWords : all.slice(brand.start, brand.end)
+		),
 		kind,
 		rank: head?.rank ?? 0,
 		plain: ownWords.length === 0 && meanings.every((meaning) => addsNothing(meaning.kind)),

@@ -1,5 +1,5 @@
 import type { MerchantRule } from '../records';
-import { opening, sameMerchant, sameSpelling } from './same-merchant';
+import { sameMerchant, sameMerchantAs, sameSpelling } from './same-merchant';
 
 export type Rule = Pick<MerchantRule, 'merchantKey' | 'expenseId' | 'updatedAt'>;
 
@@ -13,20 +13,22 @@ export function learnedExpense(
 	rules: readonly Rule[],
 	isOffered: (expenseId: string) => boolean
 ): string | null {
-	const start = opening(key);
-	const near = rules.filter((rule) => opening(rule.merchantKey) === start);
-	const fitting = near
-		.filter((rule) => sameMerchant(key, rule.merchantKey) && isOffered(rule.expenseId))
+	const fits = sameMerchantAs(key);
+	const fitting = rules
+		.filter((rule) => fits(rule.merchantKey) && isOffered(rule.expenseId))
 		.sort(latestFirst);
 	const latest = fitting[0];
 	if (latest === undefined) return null;
 	if (fitting.every((rule) => rule.expenseId === latest.expenseId)) return latest.expenseId;
 
-	const same = (a: Rule, b: Rule) => sameMerchant(a.merchantKey, b.merchantKey);
 	// "othaim ma" may have been taught for OTHAIM MARKETS or for OTHAIM MALL.
-	const fitsAnother = (rule: Rule) =>
-		near.some((other) => same(rule, other) && !sameMerchant(key, other.merchantKey));
-	const oneMerchant = fitting.every((a) => fitting.every((b) => same(a, b)));
+	const fitsAnother = (rule: Rule) => {
+		const fitsRule = sameMerchantAs(rule.merchantKey);
+		return rules.some(({ merchantKey }) => fitsRule(merchantKey) && !fits(merchantKey));
+	};
+	const oneMerchant = fitting.every((a) =>
+		fitting.every((b) => sameMerchant(a.merchantKey, b.merchantKey))
+	);
 	const winner = fitting.find(
 		(rule) => sameSpelling(key, rule.merchantKey) || (oneMerchant && !fitsAnother(rule))
 	);

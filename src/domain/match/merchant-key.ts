@@ -23,6 +23,8 @@ const DEBRIS = [
 	/https?:\/\//,
 ];
 const DOMAIN = /([a-z\d]{3})(?:\.(?:com?|c|net?|org|gov|edu|io|me|app|sa|ae|us|uk))+(?:\/\S*|\b)/g;
+/** What a cut leaves of "SA", "KSA", "SAUDI ARABIA" or "ARE" after a city. */
+const CUT_COUNTRY = /^(?:.|ks|ua|saud|ar|ara|arab|arabi)$/;
 const BRANCH = /^(?:branch|فرع)$/;
 
 function withoutProcessor(text: string): string {
@@ -54,11 +56,14 @@ function endingLength(words: readonly string[], entries: ReadonlySet<string>): n
 function withoutSuffix(words: string[]): string[] {
 	const ending = endingLength(words, ENDINGS());
 	if (ending > 0) return words.slice(0, -ending);
+	const beforeLast = words.slice(0, -1);
+	const city = CUT_COUNTRY.test(words.at(-1) ?? '') ? endingLength(beforeLast, PLACES()) : 0;
+	if (city > 0 && city < beforeLast.length) return beforeLast;
 	const rest = words.slice(0, words.length - endingLength(words, PLACES()));
-	// In RESTAURANT RIYADH or AIR CAIRO the place is the name.
-	const placeIsName =
-		rest.length > 0 &&
-		rest.every((word) => COMMON_WORDS().has(word) || COMMON_WORDS().has(withoutArticle(word)));
+	// In AIR CAIRO or TASTE OF DUBAI the place is the name.
+	const isCommon = (word: string) =>
+		COMMON_WORDS().has(word) || COMMON_WORDS().has(withoutArticle(word));
+	const placeIsName = rest.at(-1) === 'of' || (rest.length > 0 && rest.every(isCommon));
 	return placeIsName ? words : rest;
 }
 

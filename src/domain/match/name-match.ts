@@ -1,7 +1,7 @@
 import type { Kind } from './catalog';
 import type { Subject } from './expense-name';
-import { COMMON_WORDS, GIVEN_NAMES, PLACES, SIDELINES } from './name-parts';
-import { singular } from './words';
+import { COMMON_WORDS, GROUPS, isGivenName, PLACES, SIDELINES } from './name-parts';
+import { lazySet, singular } from './words';
 
 /** A merchant's bare words, and the kinds of expense that can take it, its own first. */
 export type Payee = { words: string[]; homes: Kind[]; mayBeCut: boolean };
@@ -9,6 +9,8 @@ export type Payee = { words: string[]; homes: Kind[]; mayBeCut: boolean };
 /** Shorter words differ by one letter too easily: SASCO and SACO, MOBILY and MOBILE. */
 const SHORTEST_MISSPELLING = 7;
 const SHORTEST_CUT_WORD = 6;
+/** A shorter name, such as "Noor" or "Gold", is shared by shops of every trade. */
+const SHORTEST_TELLING_NAME = 6;
 
 function oneSlipApart(a: string, b: string): boolean {
 	let at = 0;
@@ -43,8 +45,17 @@ function locate(words: readonly string[], payee: Payee): { start: number; end: n
 	return null;
 }
 
+/** Words that turn up in the names of expenses and of unrelated shops alike. */
+const EVERYDAY_WORDS = lazySet(`
+	personal, work, office, business, garden, farm, summer, winter, weekend, ramadan, friends, party,
+	life, daily, extra, extras, cash, pocket, hobby, hobbies, project, tech, care, maintenance,
+	repairs, cleaning, شخصي، شخصية، عمل، مكتب، حديقة، مزرعة، استراحة، صيف، شتاء، رمضان، أصدقاء، حفلة،
+	كاش، مشروع، صيانة، تنظيف`);
+
 const isOrdinary = (word: string): boolean =>
-	word.length < 2 || COMMON_WORDS().has(word) || PLACES().has(word) || GIVEN_NAMES().has(word);
+	word.length < 2 ||
+	isGivenName(word) ||
+	[EVERYDAY_WORDS, COMMON_WORDS, PLACES].some((list) => list().has(word));
 
 /** How much of the merchant's name an expense's name repeats, from 0 to 1. */
 export function nameScore(subject: Subject, payee: Payee): number {
@@ -58,14 +69,16 @@ export function nameScore(subject: Subject, payee: Payee): number {
 	if (ownWords.length === 0) return whole !== null && fitsKind && kind === sells ? 0.1 : 0;
 
 	const span = whole ?? locate(ownWords, payee);
-	if (span === null || SIDELINES().has(payee.words[span.end] ?? '')) return 0;
+	if (span === null) return 0;
+	if (GROUPS().has(ownWords.join('')) && SIDELINES().has(payee.words[span.end] ?? '')) return 0;
 	if (brand !== null && brand !== sells) return 0;
 	const share = (span.end - span.start) / payee.words.length;
 	if (brand !== null) return whole === null ? share * 0.9 : share;
 
 	// "Jeddah trip" is not JEDDAH BAKERY, and "Sara" is not SARA PHARMACY.
-	if (sells !== null && !fitsKind) return 0;
 	if (ownWords.every(isOrdinary)) return whole !== null && fitsKind ? share : 0;
+	const isTelling = kind === null && ownWords.join('').length >= SHORTEST_TELLING_NAME;
+	if (sells !== null && !fitsKind && !isTelling) return 0;
 	if (whole !== null) return span.start === 0 || share >= 0.5 ? share : 0;
 	return fitsKind || share === 1 ? share * 0.9 : 0;
 }

@@ -63,19 +63,25 @@ export const SIDELINES = lazySet(`
 	eats, food, pay, cash, money, wallet, bank, capital, finance, takaful, insurance, prime, fresh,
 	mart, minutes, quik, music, tv, cloud, باي، فود، بنك، تكافل، تمويل، تأمين، مالية`);
 
+/** Brands with such businesses, after which even one more letter may start another name. */
+export const GROUPS = lazySet(`
+	uber, careem, talabat, hungerstation, noon, amazon, apple, google, samsung, stc, mobily, zain,
+	vodafone, rajhi, alrajhi, أوبر، كريم، طلبات، نون، أمازون، موبايلي، زين، الراجحي`);
+
 /** Transfers name people, and a shared given name says nothing about who was paid. */
-export const GIVEN_NAMES = lazySet(`
+const GIVEN_NAMES = lazySet(`
 	mohammed, mohammad, mohamed, muhammad, muhammed, mohd, ahmed, ahmad, ali, omar, khalid, khaled,
 	fahad, fahd, saad, saud, saeed, said, salem, saleh, salman, sultan, faisal, nasser, naser, majed,
 	majid, turki, bader, badr, bandar, nawaf, naif, nayef, talal, waleed, walid, yasser, yousef,
 	yousuf, youssef, yusuf, ibrahim, ismail, hassan, hussain, hussein, hamad, hamza, mahmoud, mansour,
 	mustafa, mostafa, meshal, mishal, mubarak, osama, othman, rashed, rashid, rayan, sami, sulaiman,
-	suliman, tariq, ziyad, adel, imran, abdul, abdel, abd, abdullah, abdulla, abdallah, abdulaziz,
-	abdulrahman, abdelrahman, abdulmajeed, abdulmohsen, abdulkarim, abdulelah, abdulmalik, abdullatif,
+	suliman, tariq, ziyad, adel, imran, abd,
 	fatima, fatimah, aisha, khadijah, maryam, mariam, noura, norah, nora, sara, sarah, reem, hind,
 	huda, maha, mona, amal, layla, lama, john, james, david, michael, maria, mary, christopher,
 	alexander, elizabeth, محمد، أحمد، علي، عمر، خالد، فهد، سعد، سعود، سعيد، سالم، صالح، سلمان، سلطان،
 	فيصل، ناصر، ماجد، تركي، بدر، بندر، نواف، نايف، طلال، وليد، ياسر، يوسف، إبراهيم، إسماعيل، حسن،
 	حسين، حمد، حمزة، محمود، منصور، مصطفى، مشعل، مبارك، أسامة، عثمان، راشد، ريان، سامي، سليمان، طارق،
-	زياد، عادل، عبد، عبدالله، عبدالعزيز، عبدالرحمن، عبدالمجيد، عبدالمحسن، عبدالكريم، عبدالإله،
-	عبدالملك، عبداللطيف، فاطمة، عائشة، خديجة، مريم، نورة، سارة، ريم، هند، هدى، مها، منى، أمل، ليلى`);
+	زياد، عادل، عبد، فاطمة، عائشة، خديجة، مريم، نورة، سارة، ريم، هند، هدى، مها، منى، أمل، ليلى`);
+
+export const isGivenName = (word: string): boolean =>
+	GIVEN_NAMES().has(word) || /^(?:abd[aeu]l|عبدال)/.test(word);

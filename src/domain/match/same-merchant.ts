@@ -1,8 +1,8 @@
-import { COMMON_WORDS, COMPANY_FORMS, GIVEN_NAMES, PLACES, SIDELINES } from './name-parts';
+import { COMMON_WORDS, COMPANY_FORMS, GROUPS, isGivenName, PLACES, SIDELINES } from './name-parts';
 import { bareWords, lazy, withoutArticle } from './words';
 
 /** Banks cut a name at about 9 characters or at 15 and more; a cut at a space leaves one fewer. */
-const SHORT_CUT = 9;
+export const SHORT_CUT = 9;
 const LONG_CUT = 15;
 
 const beginnings = (...sets: ReadonlySet<string>[]): Set<string> =>
@@ -13,7 +13,7 @@ const beginnings = (...sets: ReadonlySet<string>[]): Set<string> =>
 	);
 const suffixBeginnings = lazy(() => beginnings(PLACES(), COMPANY_FORMS()));
 const sidelineBeginnings = lazy(() => beginnings(SIDELINES()));
-const commonBeginnings = lazy(() => beginnings(COMMON_WORDS(), GIVEN_NAMES()));
+const commonBeginnings = lazy(() => beginnings(COMMON_WORDS()));
 
 const unspaced = (key: string): string => key.replaceAll(' ', '');
 const letters = (key: string): string => unspaced(key).replace(/^(?:al|ال)(?=.{4})/, '');
@@ -28,31 +28,39 @@ export const mayBeCut = (key: string): boolean =>
 /** True of "tamwinat", "supermark", "abdulrahm" and "mohammed al": many names start that way. */
 export function identifiesNobody(key: string): boolean {
 	const words = key.split(' ');
-	return words.every((word, index) =>
+	return words.every((word) =>
 		[word, withoutArticle(word)].some(
 			(form) =>
 				PLACES().has(form) ||
 				COMMON_WORDS().has(form) ||
-				GIVEN_NAMES().has(form) ||
-				(index === words.length - 1 && commonBeginnings().has(form) && index === 0)
+				isGivenName(form) ||
+				(words.length === 1 && commonBeginnings().has(form))
 		)
 	);
 }
 
-/** "panda riy" as "panda": the key of the whole name has lost its city. */
-function withoutCutSuffix(key: string): string {
+/** "panda riy" as "panda" and the piece "riy": the key of the whole name has lost its city. */
+function splitCutSuffix(key: string): { name: string; piece: string } {
 	const words = key.split(' ');
 	for (const count of [2, 1]) {
 		const name = words.slice(0, -count).join(' ');
-		const piece = words.slice(-count).join('');
-		const isSuffix =
-			(suffixBeginnings().has(piece) ||
-				suffixBeginnings().has(piece.replace(/^al(?=.{3})/, ''))) &&
-			!sidelineBeginnings().has(piece) &&
-			(piece.length > 2 || mayBeCut(key));
-		if (isSuffix && name !== '' && !identifiesNobody(name)) return name;
+		const piece = words
+			.slice(-count)
+			.join('')
+			.replace(/^(?:al|ال)(?=.)/, '');
+		if (name.length < 3 || !suffixBeginnings().has(piece) || identifiesNobody(name)) continue;
+		if (!GROUPS().has(unspaced(name)) || !sidelineBeginnings().has(piece))
+			return { name, piece };
 	}
-	return key;
+	return { name: key, piece: '' };
+}
+
+function differInCutSuffix(keyA: string, keyB: string): boolean {
+	const [a, b] = [splitCutSuffix(keyA), splitCutSuffix(keyB)];
+	// "al noor p" and "al noor s" are as likely a pharmacy and a school as two branches.
+	const isClear =
+		a.piece === '' || b.piece === '' || Math.min(a.piece.length, b.piece.length) > 2;
+	return isClear && sameSpelling(a.name, b.name);
 }
 
 function isCutOf(short: string, long: string): boolean {
@@ -63,42 +71,46 @@ function isCutOf(short: string, long: string): boolean {
 	const longWords = long.split(' ');
 	const nextWord = longWords.find((_, index) => longWords.slice(index).join('').length === lost);
 	const words = bareWords(short.split(' '));
-	const isPerson = GIVEN_NAMES().has(words[0] ?? '');
+	const isPerson = isGivenName(words[0] ?? '');
 
 	if (nextWord === undefined) {
-		// Half the family names start with "al" and one more letter.
-		return !isPerson || (words.length > 1 && !/ (?:al ?|ال)?.?$/.test(short));
+		// Half of all family names start with "al", so one more letter tells nobody apart.
+		if (/^\S+ (?:al ?|ال).?$/.test(short)) return false;
+		return !isPerson || !/^\S+(?: .)?$/.test(short);
 	}
 	if (SIDELINES().has(withoutArticle(nextWord))) return false;
 	if (short.length >= LONG_CUT - 1) return true;
 	return !isPerson && (short.length <= SHORT_CUT || words.length > 1);
 }
 
-/**
- * A number that all keys of one merchant share: the first two letters after the article. It
- * allocates nothing, since it runs on every stored rule for every pasted message.
- */
-export function opening(key: string): number {
-	let pair = 0;
-	for (let index = 0; index < key.length; index++) {
-		const code = key.charCodeAt(index);
-		if (code === 0x20) continue;
-		pair = (pair << 15) | (code & 0x7fff);
-		if (pair === LATIN_ARTICLE || pair === ARABIC_ARTICLE) pair = 0;
-		else if (pair > 0x7fff) break;
-	}
-	return pair;
-}
-const LATIN_ARTICLE = (0x61 << 15) | 0x6c;
-const ARABIC_ARTICLE = (0x627 << 15) | 0x644;
-
 /** Whether two keys are equal but for spacing or a bank's truncation. '' matches nothing. */
 export function sameMerchant(keyA: string, keyB: string): boolean {
-	if (keyA === '' || keyB === '' || opening(keyA) !== opening(keyB)) return false;
-	if (sameSpelling(keyA, keyB) || isCutOf(keyA, keyB) || isCutOf(keyB, keyA)) return true;
-	const [a, b] = [letters(keyA), letters(keyB)];
+	if (keyA === '' || keyB === '') return false;
 	return (
-		a.slice(0, 3) === b.slice(0, 3) &&
-		sameSpelling(withoutCutSuffix(keyA), withoutCutSuffix(keyB))
+		sameSpelling(keyA, keyB) ||
+		isCutOf(keyA, keyB) ||
+		isCutOf(keyB, keyA) ||
+		differInCutSuffix(keyA, keyB)
 	);
+}
+
+function afterArticles(key: string): number {
+	let at = 0;
+	while (key.startsWith('al', at) || key.startsWith('ال', at)) at += key[at + 2] === ' ' ? 3 : 2;
+	return at;
+}
+
+/**
+ * `sameMerchant` for one key against thousands. Keys of one merchant agree letter for letter until
+ * one of them or its name ends, which rules out nearly all others without allocating.
+ */
+export function sameMerchantAs(key: string): (other: string) => boolean {
+	const { name } = splitCutSuffix(key);
+	const stem = unspaced(name.slice(afterArticles(name)));
+	return (other) => {
+		for (let at = afterArticles(other), met = 0; at < other.length && met < stem.length; at++) {
+			if (other[at] !== ' ' && other[at] !== stem[met++]) return false;
+		}
+		return sameMerchant(key, other);
+	};
 }

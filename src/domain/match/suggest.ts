@@ -6,6 +6,7 @@ import { merchantKey } from './merchant-key';
 import { kindOfMerchant } from './merchant-kind';
 import { nameScore } from './name-match';
 import { mayBeCut } from './same-merchant';
+import { withLatinBrands } from './vocabulary';
 import { bareWords } from './words';
 
 export type Suggestion = { expenseId: string; reason: 'rule' | 'name' | 'hint' };
@@ -18,7 +19,8 @@ function hintScore({ kind, brand, plain, rank }: Subject, homes: readonly Kind[]
 	const distance = kind === null || brand !== null ? -1 : homes.indexOf(kind);
 	if (distance < 0) return 0;
 	if (plain) return 1 - distance / 10 - rank / 1000;
-	return distance === 0 ? 0.1 : 0;
+	// A loan with a name of its own is owed to one lender, and seldom to this one.
+	return distance === 0 && kind !== 'loan' ? 0.1 : 0;
 }
 
 function ranked(expenses: readonly Named[], scoreOf: (subject: Subject) => number) {
@@ -44,7 +46,11 @@ export function suggestExpenses(
 	if (key === '') return [];
 	const kind = kindOfMerchant(key);
 	const homes = kind === null ? [] : homesOf(kind);
-	const payee = { words: bareWords(key.split(' ')), homes, mayBeCut: mayBeCut(key) };
+	const payee = {
+		words: withLatinBrands(bareWords(key.split(' '))),
+		homes,
+		mayBeCut: mayBeCut(key),
+	};
 
 	const reasons = new Map<string, Suggestion['reason']>();
 	const learned = learnedExpense(key, rules, (id) =>

@@ -37,7 +37,8 @@ export const bareWords = (words: readonly string[]): string[] =>
 	words.map(withoutArticle).filter((word) => word !== '');
 
 /** What the spellings of a phrase share, given its bare words. */
-export const phraseId = (words: readonly string[]): string => singular(words.join(''));
+export const phraseId = (words: readonly string[]): string =>
+	singular(words.join('').replace(/^al(?=.{4})/, ''));
 
 export type Found<Value> = { value: Value; start: number; end: number };
 

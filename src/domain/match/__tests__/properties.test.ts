@@ -54,7 +54,15 @@ test('a rule survives what a bank adds to a name and where it cuts it', () => {
 		fc.constantFrom(9, 15, 22, 60),
 		(name, prefix, branch, city, cut) => {
 			const written = prefix + (name + branch + city).toUpperCase().slice(0, cut);
-			expect(sameMerchant(merchantKey(written), merchantKey(name))).toBe(true);
+			for (const [pasted, taught] of [
+				[written, name],
+				[name, written],
+			]) {
+				const rules = [{ merchantKey: merchantKey(taught), expenseId: 'e', updatedAt: 1 }];
+				expect(suggestExpenses(pasted, [{ id: 'e', name: 'Other' }], rules)).toEqual([
+					{ expenseId: 'e', reason: 'rule' },
+				]);
+			}
 		}
 	);
 });

@@ -23,7 +23,7 @@ export const FOOD = {
 	bakery: {
 		within: 'groceries',
 		names: 'bakery, bread, خبز، مخبز',
-		trades: 'bakery, makhbaz, makhabez, مخبز، مخابز، أفران',
+		trades: 'bakery, bakeshop, makhbaz, makhabez, مخبز، مخابز، أفران',
 	},
 	food: {
 		icon: 'nutrition-outline',
@@ -32,8 +32,8 @@ export const FOOD = {
 	dining: {
 		icon: 'restaurant-outline',
 		nextBest: ['food'],
-		names: `restaurants, dining, dining out, eating out, eat out, fast food, takeaway, takeout, lunch,
-			dinner, مطاعم، مطعم، أكل برا، أكل خارجي، وجبات سريعة، غداء، عشاء`,
+		names: `restaurants, dining, dining out, eating out, eat out, fast food, takeaway, takeout,
+			مطاعم، مطعم، أكل برا، أكل خارجي، وجبات سريعة`,
 		merchants: `albaik, kudu, herfy, mcdonalds, kfc, burger king, hardees, pizza hut, dominos,
 			maestro pizza, papa johns, little caesars, shawarmer, al tazaj, romansiah, mama noura,
 			hamburgini, burgerizzr, shake shack, five guys, popeyes, texas chicken, texas roadhouse,
@@ -43,10 +43,13 @@ export const FOOD = {
 		wholeNames: 'subway, maestro, americana, الطازج، صب واي، مايسترو',
 		trades: `restaurant, resturant, restaurnt, cafeteria, bistro, diner, grill, steakhouse, burger,
 			pizza, pizzeria, shawarma, shawerma, broast, broasted, falafel, mandi, kabsa, bukhari, kebab,
-			sushi, biryani, fried chicken, buffet, boufiya, matam, mataam, matabekh, مطعم، مطاعم، بوفية،
+			kabab, seafood, sushi, biryani,
+			 fried chicken, buffet, boufiya, matam, mataam, matabekh,
+			مطعم، مطاعم، مطابخ، بوفية،
 			كافتيريا، شاورما، برجر، برغر، بيتزا، بروست، فلافل، مندي، بخاري، مشويات، فطائر، معصوب، وجبات`,
 		weakTrades: 'rest',
 	},
+	meal: { within: 'dining', names: 'lunch, dinner, breakfast, غداء، عشاء، فطور' },
 	delivery: {
 		within: 'dining',
 		names: 'delivery, food delivery, delivery apps, توصيل، طلبات، تطبيقات التوصيل، دليفري',
@@ -59,7 +62,8 @@ export const FOOD = {
 		within: 'dining',
 		names: 'sweets, desserts, snacks, حلويات، حلى، سناكات',
 		merchants: 'baskin robbins, krispy kreme, cinnabon, saadeddin, باسكن روبنز، كرسبي كريم',
-		trades: 'sweets, pastry, ice cream, gelato, juice, حلويات، آيس كريم، عصائر، عصيرات',
+		trades: `sweets, pastry, ice cream, gelato, juice, fruit juice,
+			 حلويات، آيس كريم، عصائر، عصيرات`,
 	},
 	coffee: {
 		icon: 'cafe-outline',

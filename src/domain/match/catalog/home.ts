@@ -51,7 +51,7 @@ export const HOME = {
 	drinkingWater: {
 		within: 'groceries',
 		names: 'drinking water, bottled water, مياه شرب، موية شرب',
-		merchants: 'berain, nova water, مياه نوفا، بيرين',
+		merchants: 'berain, nova water, مياه نوفا، مياه هنا، بيرين',
 	},
 	phone: {
 		icon: 'phone-portrait-outline',
@@ -59,6 +59,7 @@ export const HOME = {
 		names: `phone, mobile, telecom, cell phone, telephone, internet, wifi, broadband, fiber, fibre,
 			recharge, جوال، اتصالات، هاتف، موبايل، تلفون، إنترنت، نت، واي فاي، ألياف، باقة، شحن رصيد`,
 		merchants: `stc, mystc, saudi telecom, mobily, etihad etisalat, virgin mobile, salam mobile,
+			zain ksa, zain postpaid, zain prepaid,
 			lebara, friendi, red bull mobile, etisalat, ooredoo, batelco, omantel, vodafone, موبايلي،
 			إس تي سي، الاتصالات السعودية، اتحاد اتصالات، ليبارا`,
 		wholeNames: 'zain, du, sawa, jawwy, yaqoot, زين، سوا، جوي، ياقوت',

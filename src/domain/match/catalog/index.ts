@@ -38,8 +38,16 @@ export const CATALOG: Readonly<Record<Kind, Entry>> = ENTRIES;
 /** Phrases that hold a brand or a trade word and say nothing of what was bought. */
 export const LOOKALIKES = `stc pay, stc bank, mobily pay, careem pay, noon pay, amazon pay, apple pay,
 	amazon payment, amazon web services, samsung pay, vodafone cash, zain cash, othaim mall,
-	danube properties, stock market, car market, mobile market, rest house, coffee table, old school,
+	danube properties, rest house, coffee table, old school,
 	driving school, إس تي سي باي، العثيم مول، محطة تحلية، أسواق المال`;
+
+/** Brands that people name an expense after in Arabic, while the bank writes them in Latin. */
+export const SPELLINGS = `netflix = نتفلكس = نتفليكس, spotify = سبوتيفاي, shahid = شاهد,
+	youtube = يوتيوب, anghami = أنغامي, uber = أوبر, careem = كريم, jahez = جاهز, keeta = كيتا,
+	hungerstation = هنقرستيشن = هنجرستيشن, mrsool = مرسول, amazon = أمازون, noon = نون, shein = شي إن,
+	panda = بنده, othaim = العثيم, nahdi = النهدي, jarir = جرير, ikea = ايكيا, starbucks = ستاربكس,
+	stc = إس تي سي, mobily = موبايلي, zain = زين, tabby = تابي, tamara = تمارا, emkan = إمكان,
+	playstation = بلايستيشن, fitness time = وقت اللياقة`;
 
 export const topicOf = (kind: Kind): Topic => CATALOG[kind].within ?? (kind as Topic);
 

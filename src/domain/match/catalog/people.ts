@@ -6,7 +6,7 @@ export const PEOPLE = {
 	pharmacy: {
 		within: 'health',
 		names: 'pharmacy, medicine, medication, meds, صيدلية، أدوية، دواء',
-		merchants: 'nahdi, nahdi medical, nahdi online, al dawaa, النهدي، النهدي الطبية',
+		merchants: 'nahdi, nahdi medical, nahdi online, al dawaa, iherb, النهدي، النهدي الطبية',
 		wholeNames: 'whites, boots, kunooz, الدواء، وايتس',
 		trades: 'pharmacy, pharma, chemist, drugstore, saydaliyat, saidaliat, صيدلية، صيدليات',
 	},
@@ -14,7 +14,7 @@ export const PEOPLE = {
 		within: 'health',
 		names: 'doctor, clinic, hospital, طبيب، دكتور، عيادة، مستشفى',
 		merchants: `sulaiman al habib, dr sulaiman al habib, mouwasat, fakeeh care, saudi german,
-			mediclinic, سليمان الحبيب، المواساة`,
+			mediclinic, nahdi care, سليمان الحبيب، المواساة`,
 		trades: `hospital, clinic, polyclinic, medical center, medical centre, medical complex,
 			laboratory, mustashfa, مستشفى، مستوصف، عيادة، عيادات، مجمع طبي، مختبر، مختبرات`,
 		weakTrades: 'medical, طبي',
@@ -47,6 +47,7 @@ export const PEOPLE = {
 		names: 'barber, haircut, salon, hair, spa, حلاق، حلاقة، صالون، مشغل، كوافير',
 		trades: `barber, barbershop, salon, saloon, hairdresser, nails, massage, hallaq, حلاق، حلاقة،
 			صالون، مشغل، كوافير`,
+		weakTrades: 'spa, سبا',
 	},
 	cosmetics: {
 		within: 'personalCare',
@@ -98,7 +99,7 @@ export const PEOPLE = {
 		within: 'children',
 		names: 'toys, ألعاب أطفال',
 		merchants: 'toys r us, lego, hamleys',
-		trades: 'toys, ألعاب أطفال',
+		trades: 'toy, ألعاب أطفال',
 	},
 	nursery: {
 		within: 'children',
@@ -121,7 +122,7 @@ export const PEOPLE = {
 		icon: 'gift-outline',
 		names: 'gifts, presents, هدايا، هدية',
 		merchants: 'floward, yougotagift, patchi, فلاورد، باتشي',
-		trades: 'gifts, flowers, florist, هدايا، زهور',
+		trades: 'gift, flower, florist, هدايا، زهور',
 	},
 	occasions: {
 		within: 'gifts',

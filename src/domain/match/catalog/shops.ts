@@ -3,7 +3,7 @@ export const SHOPS = {
 		icon: 'bag-handle-outline',
 		names: 'shopping, online shopping, purchases, تسوق، مشتريات، تسوق أونلاين، شوبنق',
 		merchants: `amazon, amzn, aliexpress, temu, ebay, trendyol, daiso, miniso, noon ecommerce,
-			noon e commerce, أمازون، علي إكسبرس، تيمو، ترينديول، دايسو`,
+			noon e commerce, decathlon, أمازون، علي إكسبرس، تيمو، ترينديول، دايسو`,
 		wholeNames: 'noon, نون',
 	},
 	electronics: {
@@ -13,7 +13,7 @@ export const SHOPS = {
 		merchants: `united electronics, extra stores, apple store, samsung, huawei, xiaomi, sharaf dg,
 			xcite, virgin megastore, سامسونج، هواوي`,
 		wholeNames: 'extra, almanea, إكسترا، المنيع',
-		trades: 'electronics, computers, appliances, إلكترونيات، كمبيوتر، جوالات',
+		trades: 'electronics, computer, appliances, إلكترونيات، كمبيوتر، جوالات',
 	},
 	// Sells books and devices alike, so it leans on neither.
 	jarir: {
@@ -28,6 +28,7 @@ export const SHOPS = {
 		merchants: `zara, h m, h and m, hennes mauritz, namshi, shein, centrepoint, centerpoint,
 			max fashion, redtag, 6thstreet, ounass, asos, farfetch, nike, adidas, skechers, foot locker,
 			bershka, stradivarius, pull bear, pull and bear, massimo dutti, american eagle, lc waikiki,
+			marks spencer, marks and spencer, city max, sun and sand sports, sun sand sports,
 			uniqlo, primark, shoe mart, زارا، إتش آند إم، نمشي، شي إن، سنتربوينت، رد تاغ، نايكي، أديداس`,
 		wholeNames: 'max, next, mango, splash, gap, puma, aldo, styli, lomar, ماكس، مانجو، لومار',
 		trades: `fashion, clothing, apparel, garments, shoes, footwear, tailor, tailoring, abaya, thobe,

@@ -18,7 +18,7 @@ export const TRAVEL = {
 		within: 'transport',
 		names: 'taxi, cab, rides, تاكسي، تكسي، مشاوير، ليموزين',
 		merchants: 'uber, careem, jeeny, lyft, yango, indrive, أوبر',
-		wholeNames: 'bolt, bolt eu, kaiian, كريم، جيني، بولت',
+		wholeNames: 'bolt, bolt eu, kaiian, جيني، بولت',
 		trades: 'taxi, limousine, تاكسي، ليموزين',
 	},
 	transit: {
@@ -38,9 +38,9 @@ export const TRAVEL = {
 		names: `car maintenance, car service, car repair, oil change, tyres, tires, spare parts,
 			صيانة السيارة، تصليح السيارة، تغيير زيت، ورشة، كفرات، قطع غيار`,
 		merchants: 'petromin, bridgestone, michelin, castrol, ziebart, mvpi, بترومين، الفحص الدوري',
-		trades: `tyres, tires, auto parts, spare parts, auto service, auto repair, car service, car care,
+		trades: `tyre, tire, auto parts, spare parts, auto service, auto repair, car service, car care,
 			car maintenance, oil change, bansher, بنشر، كفرات، إطارات، قطع غيار، صيانة السيارات،
-			زينة السيارات، ورشة`,
+			زينة السيارات، ورشة سيارات، كهرباء سيارات`,
 	},
 	carWash: {
 		within: 'car',
@@ -56,7 +56,8 @@ export const TRAVEL = {
 	travel: {
 		icon: 'airplane-outline',
 		names: 'travel, trips, vacation, holiday, سفر، سفريات، سفرة، سياحة، إجازة، رحلة، رحلات',
-		merchants: 'almosafer, almatar, flyin, wego, expedia, المسافر',
+		merchants: 'almosafer, flyin, wego, expedia',
+		wholeNames: 'almatar, المسافر',
 		trades: 'travel, tourism, tours, duty free, سفر، سياحة، سفريات',
 	},
 	flights: {
@@ -65,7 +66,7 @@ export const TRAVEL = {
 		merchants: `flynas, flyadeal, riyadh air, flydubai, air arabia, gulf air, oman air, egyptair,
 			wizz air, etihad airways, فلاي ناس، الخطوط السعودية`,
 		wholeNames: 'saudia',
-		trades: 'airlines, airways, طيران، خطوط جوية',
+		trades: 'airline, airways, طيران، خطوط جوية',
 	},
 	hotels: {
 		within: 'travel',
