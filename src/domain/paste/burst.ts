@@ -1,203 +1,192 @@
 import { givesCode } from './codes';
+import { bestCut, BREAK, stretch, type Cut } from './cuts';
 import { isPrincipal } from './purposes';
 import {
-	endsSentence,
+	endsLine,
 	is,
 	isAny,
 	isMoment,
-	OPERATIONS,
-	PREPOSITIONS,
-	skip,
-	type Role,
+	namesAccount,
+	neighbour,
+	PARTY_LABELS,
+	type Money,
 	type Token,
 } from './token';
 
-/** How plainly the text breaks before a token. */
-const BREAK = { none: 0, heading: 1, value: 2, sentence: 3, line: 4, gap: 5 };
+/** What one side of a cut holds. */
+type Part = {
+	sum: Money | null;
+	code: boolean;
+	notice: boolean;
+	inward: boolean;
+	party: boolean;
+	account: boolean;
+	moment: boolean;
+	balance: boolean;
+	/** It ends in a full stop or in small print. */
+	closed: boolean;
+	lines: number;
+	/** Its first line is a sentence, not a heading or a field. */
+	prose: boolean;
+};
 
-const OPENERS: Role[] = [...OPERATIONS, 'greeting', 'code'];
-const FIELD_LABELS: Role[] = [
-	...PREPOSITIONS,
-	'merchant',
-	'payee',
-	'sender',
-	'subject',
-	'when',
-	'field',
-	'reference',
-	'balance',
-	'fee',
-	'rate',
-	'total',
-	'reward',
-];
-const PARTY_LABELS: Role[] = ['at', 'merchant', 'payee', 'sender', 'from', 'to'];
-const HEADING_WORDS: Role[] = ['channel', 'filler', 'verb', 'yours', 'cash', 'account'];
-/** No heading or sentence is longer, and the bound keeps splitting linear. */
-const REACH = 40;
+/** Longer than any message, so that describing each side stays linear. */
+const REACH = 120;
+const MOST_CUTS = 6;
+const FEWEST_IN_SENTENCE = 4;
 
-function breakBefore(tokens: Token[], index: number): number {
-	const [before, token] = [tokens[index - 1], tokens[index]];
-	if (!before || endsSentence(token)) return BREAK.none;
-	if (before.type === 'gap' || before.type === 'line') return BREAK[before.type];
-	if (before.type === 'stop') return BREAK.sentence;
-	if ((isMoment(before) || before.money) && token?.type === 'word') return BREAK.value;
-	const isHeadingWord = (t: Token | undefined) => isAny(t, HEADING_WORDS) || isAny(t, OPENERS);
-	return isHeadingWord(token) && !isHeadingWord(before) ? BREAK.heading : BREAK.none;
+const isSum = (token: Token) =>
+	isPrincipal(token) && (!!token.money?.currency || token.money?.purpose === 'amount');
+
+function namesParty(tokens: Token[], index: number): boolean {
+	if (!isAny(tokens[index], PARTY_LABELS)) return false;
+	const value = neighbour(tokens, index, 1);
+	return !!value && !value.money && !isAny(value, ['yours', 'account', 'amount']);
 }
 
-/** The tokens from `index` to the next break that is as plain, within one sentence. */
-function stretch(tokens: Token[], index: number): Token[] {
-	const strength = Math.min(breakBefore(tokens, index), BREAK.sentence);
-	let end = index + 1;
-	while (end < index + REACH && tokens[end] && breakBefore(tokens, end) < strength) end++;
-	return tokens.slice(index, end);
+function describe(tokens: Token[], from: number, to: number, home: string): Part {
+	const part = tokens.slice(from, Math.min(to, from + REACH));
+	const said = part.filter(({ aside }) => !aside);
+	const sums = part.filter(isSum);
+	const last = part.at(endsLine(part.at(-1)) ? -2 : -1);
+	const firstLine = part.findIndex(endsLine);
+	return {
+		sum: (sums.find(({ money }) => money?.currency === home) ?? sums[0])?.money ?? null,
+		code: part.some((_, index) => givesCode(part, index)),
+		notice: said.some((token) => is(token, 'notice') || is(token, 'advert')),
+		inward: said.some((token) => isAny(token, ['incoming', 'salary', 'refund'])),
+		party: said.some((_, index) => namesParty(said, index)),
+		account: part.some((_, index) => namesAccount(part, index)),
+		moment: said.some(isMoment),
+		balance: said.some(({ money }) => money?.purpose === 'balance'),
+		closed: last?.type === 'stop' || !!last?.aside,
+		lines: part.slice(0, -1).filter(endsLine).length + 1,
+		prose:
+			part
+				.slice(0, firstLine < 0 ? undefined : firstLine)
+				.filter(({ type }) => type !== 'sign').length >= FEWEST_IN_SENTENCE,
+	};
 }
 
-function opensMessage(tokens: Token[], index: number): boolean {
-	const first = tokens[index];
-	if (isAny(first, FIELD_LABELS) && !isAny(first, OPENERS) && !is(tokens[index + 1], 'bank')) {
-		// `From HSBC: …` is the only opening that looks like a field.
-		if (!is(first, 'from') || tokens[index + 2]?.key !== ':') return false;
-	}
-	const value = tokens[skip(tokens, index + 1, 1, ({ type }) => type === 'sign')];
-	if (is(first, 'bill') && value?.type === 'number') return false;
-	const words = stretch(tokens, index);
-	const opener = words.findIndex((token) => isAny(token, OPENERS));
-	if (opener < 0 || words.slice(0, opener + 1).some((token) => is(token, 'advert'))) return false;
-	return !words[opener]?.aside || givesCode(tokens, index + opener);
-}
+const standsAlone = (part: Part) => part.party || part.moment;
+const isOneLiner = (part: Part) => part.lines === 1 && part.party && part.prose;
+const isFinished = (part: Part) => part.moment || part.balance;
 
-/** The best place for a message to start after one sum or code, and at or before the next. */
-function bestCut(tokens: Token[], after: number, upTo: number) {
-	let opening: { index: number; strength: number } | undefined;
-	let plain: typeof opening;
-	for (let index = after + 1; index <= upTo; index++) {
-		const strength = breakBefore(tokens, index);
-		if (strength > (opening?.strength ?? 0) && opensMessage(tokens, index))
-			opening = { index, strength };
-		if (strength >= (plain?.strength ?? BREAK.sentence)) plain = { index, strength };
-	}
-	// The bank's name may stand between an empty line and the heading.
-	const isTitle =
-		plain?.strength === BREAK.gap &&
-		opening &&
-		plain.index < opening.index &&
-		!tokens
-			.slice(plain.index, opening.index)
-			.some(
-				(token) =>
-					isMoment(token) || token.money || token.aside || isAny(token, PARTY_LABELS)
-			);
+/** Two sums are one message's when the second only repeats the first, or gives its local value. */
+function separatesSums(earlier: Part, later: Part, cut: Cut, home: string): boolean {
+	const apart = cut.strength === BREAK.gap;
+	// `Your next payment is due…` belongs to the purchase above it.
+	if (later.notice && !later.account && !later.party) return apart && cut.opens;
 	if (
-		opening &&
-		!(
-			plain &&
-			plain.strength > BREAK.sentence &&
-			opening.strength < BREAK.sentence &&
-			plain.index > opening.index
-		)
-	)
-		return { ...(isTitle && plain ? plain : opening), opens: true };
-	return plain && { ...plain, opens: false };
-}
-
-/** A part that names a party or a time can stand as a message. */
-const standsAlone = (part: Token[]) =>
-	part.some(
-		(token, index) =>
-			isMoment(token) ||
-			(isAny(token, PARTY_LABELS) &&
-				!token.aside &&
-				!isAny(part[index + 1], ['yours', 'account']))
-	);
-
-function startsNewMessage(
-	tokens: Token[],
-	start: number,
-	sum: number | undefined,
-	anchor: number,
-	next: number,
-	cut: NonNullable<ReturnType<typeof bestCut>>
-): boolean {
-	const earlier = tokens.slice(Math.max(start, cut.index - 2 * REACH), cut.index);
-	const later = tokens.slice(cut.index, Math.min(next, anchor + REACH));
-	const sentence = tokens.slice(skip(tokens, anchor, -1, (t) => !endsSentence(t)) + 1, anchor);
-	if (
-		sentence.some((token) => is(token, 'advert') || is(token, 'notice')) &&
-		!(
-			cut.opens &&
-			cut.strength >= BREAK.line &&
-			!sentence.some((token) => is(token, 'advert')) &&
-			cut.strength === BREAK.gap
-		)
+		later.code &&
+		!later.prose &&
+		!apart &&
+		!isFinished(earlier) &&
+		!earlier.closed &&
+		!earlier.code &&
+		!later.party
 	)
 		return false;
-	const [before, money] = [tokens[sum ?? -1]?.money, tokens[anchor]?.money];
-
-	if (!money) {
-		// A code after a purchase's fields is that purchase's code, unless it opens a sentence.
-		if (!before)
-			return cut.opens && cut.strength >= BREAK.line && stretch(tokens, cut.index).length > 4;
-		const finished = earlier.some(
-			(token) => isMoment(token) || token.money?.purpose === 'balance'
-		);
-		const isSentence = stretch(tokens, cut.index).length > 4;
-		const followed =
-			tokens[next]?.money && !tokens.slice(anchor, next).some(({ type }) => type === 'gap');
-		if (cut.strength === BREAK.gap) return finished || isSentence || !!followed;
-		return (
-			cut.opens &&
-			(cut.strength === BREAK.line
-				? isSentence || (finished && !!followed)
-				: finished && isSentence)
-		);
-	}
-	if (!before) {
-		const warned = earlier.some(({ aside, type }) => aside || type === 'stop');
-		return (
-			cut.opens &&
-			standsAlone(later) &&
-			(cut.strength === BREAK.gap ||
-				(cut.strength === BREAK.line && (warned || stretch(tokens, cut.index).length > 6)))
-		);
-	}
-	const restates = before.decimal === money.decimal || before.currency !== money.currency;
-	if (cut.opens && cut.strength >= BREAK.line && !restates) return true;
-	if (cut.opens)
-		return standsAlone(later) && (standsAlone(earlier) || cut.strength === BREAK.gap);
-	const ownLine = cut.strength === BREAK.gap ? later : stretch(tokens, cut.index);
-	return (
-		standsAlone(earlier) &&
-		standsAlone(ownLine) &&
-		!(restates && is(tokens[cut.index], 'amount') && before.currency !== money.currency)
-	);
+	const converts = earlier.sum?.currency !== home && later.sum?.currency === home;
+	const restates = (converts || earlier.sum?.decimal === later.sum?.decimal) && !later.inward;
+	if (!cut.opens)
+		return standsAlone(earlier) && later.party && (apart || !converts || earlier.lines === 1);
+	if (restates) return standsAlone(later) && (standsAlone(earlier) || cut.strength >= BREAK.line);
+	return cut.strength >= BREAK.line || standsAlone(later) || later.account || isFinished(earlier);
 }
 
-/** Each message has one sum of its own, or a code; the text is cut between those. */
-export function splitBurst(tokens: Token[]): Token[][] {
-	const anchors = tokens.flatMap((token, index) =>
-		(isPrincipal(token) && (token.money?.currency || token.money?.purpose === 'amount')) ||
-		givesCode(tokens, index)
-			? [index]
-			: []
-	);
+/** Cutting a code or a decline from its own amount would book it as spending, so doubt joins. */
+function closesWithoutSum(earlier: Part, later: Part, { strength }: Cut): boolean {
+	if (!earlier.code) {
+		const complete = isFinished(earlier) || (earlier.account && earlier.notice);
+		return complete && (strength >= BREAK.line || earlier.moment);
+	}
+	if (strength === BREAK.gap && later.sum && (isOneLiner(later) || later.balance)) return true;
+	if (strength < BREAK.line || !earlier.prose) return false;
+	if (later.code) return later.prose;
+	const oneLineEach = later.prose && later.lines === 1;
+	return standsAlone(later) && (oneLineEach || strength === BREAK.gap || isFinished(earlier));
+}
+
+/** A code after a purchase's fields is that purchase's code, unless it has a sentence to itself. */
+function opensWithoutSum(earlier: Part, later: Part, { strength }: Cut): boolean {
+	const apart = strength === BREAK.gap;
+	if (!later.code)
+		return (
+			later.account &&
+			(apart ||
+				(later.lines > 1 && strength === BREAK.line) ||
+				(isFinished(earlier) && strength !== BREAK.sentence))
+		);
+	if (earlier.code) return later.prose && apart;
+	if (apart && (isOneLiner(earlier) || earlier.balance)) return true;
+	const afterWhole = strength === BREAK.line && (earlier.moment || earlier.lines === 1);
+	return later.prose && (apart || earlier.balance || afterWhole);
+}
+
+function separates(earlier: Part, later: Part, cut: Cut, home: string): boolean {
+	if (earlier.sum && later.sum) return separatesSums(earlier, later, cut, home);
+	return cut.opens && (earlier.sum ? opensWithoutSum : closesWithoutSum)(earlier, later, cut);
+}
+
+/** A line or sentence that closes one message is not the heading of the next. */
+function endsBefore(part: Part, cut: Cut, next: Cut): boolean {
+	if (next.strength <= cut.strength) return false;
+	return next.strength === BREAK.gap || (cut.strength === BREAK.sentence && part.closed);
+}
+
+/** Each message has a sum, a code or some news of its own, so it can start only between those. */
+function findCuts(tokens: Token[]): Cut[] {
+	const cuts: Cut[] = [];
+	let anchor: number | undefined;
+	tokens.forEach((token, index) => {
+		const isNews = !token.aside && isAny(token, ['declined', 'notice']);
+		if (!isSum(token) && !isNews && !givesCode(tokens, index)) return;
+		const cut = anchor === undefined ? undefined : bestCut(tokens, anchor, index);
+		if (cut) cuts.push(cut);
+		anchor = index;
+	});
+	return cuts;
+}
+
+/** The messages of a paste, stopping once there are more than `most`. */
+export function splitBurst(tokens: Token[], home: string, most: number): Token[][] {
+	const cuts = findCuts(tokens);
+	const partAfter = (cut: Cut, order: number) => {
+		const ownLine = !cut.opens && cut.strength < BREAK.gap;
+		const next = cuts
+			.slice(order + 1, order + MOST_CUTS)
+			.find(({ opens }) => opens || !cut.opens);
+		const end = ownLine ? cut.index + stretch(tokens, cut.index).length : next?.index;
+		return describe(tokens, cut.index, end ?? tokens.length, home);
+	};
+
 	const messages: Token[][] = [];
 	let start = 0;
-	let sum: number | undefined;
-	anchors.forEach((anchor, order) => {
-		const previous = anchors[order - 1];
-		const cut = previous === undefined ? undefined : bestCut(tokens, previous, anchor);
-		if (
-			cut &&
-			startsNewMessage(tokens, start, sum, anchor, anchors[order + 1] ?? tokens.length, cut)
+	let taken = 0;
+	cuts.forEach((cut, order) => {
+		if (order < taken || messages.length > most) return;
+		let later = partAfter(cut, order);
+		let end = order + 1;
+		// A heading such as `Declined` or `OTP: 1234` is judged together with the fields under it.
+		for (
+			let next = cuts[end];
+			next && !later.sum && end < order + MOST_CUTS;
+			next = cuts[++end]
 		) {
-			messages.push(tokens.slice(start, cut.index));
-			start = cut.index;
-			sum = undefined;
+			const heading = describe(tokens, cut.index, next.index, home);
+			if (
+				endsBefore(heading, cut, next) ||
+				separates(heading, partAfter(next, end), next, home)
+			)
+				break;
+			later = partAfter(cut, end);
 		}
-		if (tokens[anchor]?.money) sum ??= anchor;
+		const earlier = describe(tokens, Math.max(start, cut.index - REACH), cut.index, home);
+		if (!separates(earlier, later, cut, home)) return;
+		messages.push(tokens.slice(start, cut.index));
+		start = cut.index;
+		taken = end;
 	});
-	messages.push(tokens.slice(start));
-	return messages;
+	return [...messages, tokens.slice(start)];
 }

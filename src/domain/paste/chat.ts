@@ -13,6 +13,7 @@ const PREFIX = new RegExp(
 
 /** Cuts a chat export into its posts, without their stamps and authors. Other text is one post. */
 export function splitChat(text: string): string[] {
+	if (!text.includes(']') && !text.includes(' - ')) return text === '' ? [] : [text];
 	const posts: string[] = [];
 	let start = 0;
 	for (const { 0: prefix, index } of toLatinDigits(text).matchAll(PREFIX)) {

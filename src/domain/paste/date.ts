@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, isExists } from 'date-fns';
+import { isExists, startOfDay } from 'date-fns';
 
 import { toDay, type Day } from '../calendar';
 import type { Span } from './reading';
@@ -15,6 +15,8 @@ export type Moment = {
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RECENT_DAYS = 14;
 const YEAR_DAYS = 366;
+/** `02/10/27` does not mean the year 2002. */
+const CREDIBLE_DAYS = 10 * YEAR_DAYS;
 const EARLIEST_YEAR = 2000;
 
 function readTime({ key }: Token): [hours: number, minutes: number] {
@@ -26,7 +28,7 @@ function readTime({ key }: Token): [hours: number, minutes: number] {
 
 /** Every real day, at most 24 hours ahead, that the digits can mean. The most recent is first. */
 function readings(key: string, now: Date, [hours, minutes]: [number, number]) {
-	const [a = '', b = '', c] = key.split(/[-/.\\]/);
+	const [a = '', b = '', c] = key.split(/[^\d?]+/);
 	const inYears = (years: number[], month: string, day: string) =>
 		years
 			.filter(
@@ -49,14 +51,17 @@ function readings(key: string, now: Date, [hours, minutes]: [number, number]) {
 
 function choose(key: string, now: Date, time: [number, number]) {
 	const { usual, monthFirst } = readings(key, now, time);
-	const age = (date: Date) => differenceInCalendarDays(now, date);
+	const today = startOfDay(now).getTime();
+	const age = (date: Date) => Math.round((today - startOfDay(date).getTime()) / DAY_MS);
 	const [likely, swapped] = [usual[0], monthFirst[0]];
-	const swap = likely && swapped && age(swapped) <= RECENT_DAYS && age(likely) > RECENT_DAYS;
+	const onlyWithin = (days: number) =>
+		likely && swapped && age(swapped) <= days && age(likely) > days;
+	const swap = onlyWithin(RECENT_DAYS) || onlyWithin(CREDIBLE_DAYS);
 	const best = swap ? swapped : (likely ?? swapped);
 	if (!best) return null;
 	const other = [...usual, ...monthFirst]
 		.filter((date) => date.getTime() !== best.getTime())
-		.filter((date) => swap || age(date) < YEAR_DAYS)
+		.filter((date) => age(date) < YEAR_DAYS)
 		.sort((one, another) => another.getTime() - one.getTime())[0];
 	return {
 		date: toDay(best),
@@ -65,7 +70,7 @@ function choose(key: string, now: Date, time: [number, number]) {
 	};
 }
 
-/** How much a date looks like the transaction's; 0 for due dates, account numbers and `24/7`. */
+/** How much a date looks like the transaction's; 0 for due dates and account numbers. */
 function standing(tokens: Token[], index: number): number {
 	const token = tokens[index];
 	if (token?.type !== 'date') return 0;
@@ -77,7 +82,7 @@ function standing(tokens: Token[], index: number): number {
 	const labelled = isAny(before, ['when', 'inside', 'with']);
 	if (!timed && isAny(before, ['account', 'reference', 'bill']) && !labelled) return 0;
 	const yearless = /^\d+.\d+$/.test(token.key);
-	if (yearless && !timed && !labelled && /^(?:24\/7|7-11)$/.test(token.key)) return 0;
+
 	if (token.aside && !timed) return 0;
 	return 1 + (yearless ? 0 : 2) + (timed ? 2 : 0) + (labelled ? 1 : 0);
 }

@@ -1,17 +1,8 @@
+import { isParticular } from './asides';
 import { givesCode } from './codes';
-import type { Party } from './parties';
+import type { Evidence } from './evidence';
 import type { Reading } from './reading';
-import {
-	endsSentence,
-	is,
-	isAny,
-	isDigits,
-	neighbour,
-	OPERATIONS,
-	skip,
-	type Role,
-	type Token,
-} from './token';
+import { endsSentence, is, isAny, OPERATIONS, skip, type Token } from './token';
 
 export type Operation = Pick<Reading, 'kind' | 'detail'> & {
 	/** Decides which label introduces the other party. */
@@ -20,214 +11,135 @@ export type Operation = Pick<Reading, 'kind' | 'detail'> & {
 	sure: boolean;
 };
 
-/** What the message says, apart from its names and small print. */
-type Evidence = {
-	tokens: Token[];
-	parties: Party[];
-	amount: number | undefined;
-	/** Where a role first stands, or Infinity. */
-	first: (role: Role) => number;
-	/** The role stands before the end of the amount's sentence or line. */
-	leads: (role: Role) => boolean;
-	says: (role: Role) => boolean;
-	names: (...labels: Party['label'][]) => boolean;
-};
-
-function gather(tokens: Token[], parties: Party[], amount: number | undefined): Evidence {
-	const inName = new Set<number>();
-	for (const { from, to } of parties)
-		for (let index = from; index < to; index++) inName.add(index);
-	const firsts = new Map<Role, number>();
-	let leadEnd = tokens.length;
-	tokens.forEach((token, index) => {
-		if (endsSentence(token) && index > (amount ?? Infinity)) leadEnd = Math.min(leadEnd, index);
-		if (token.aside || inName.has(index)) return;
-		for (const role of token.meaning?.roles ?? [])
-			if (!firsts.has(role)) firsts.set(role, index);
-	});
-	const first = (role: Role) => firsts.get(role) ?? Infinity;
-	return {
-		tokens,
-		parties,
-		amount,
-		first,
-		leads: (role) => first(role) < leadEnd,
-		says: (role) => firsts.has(role),
-		names: (...labels) => parties.some(({ label }) => labels.includes(label)),
-	};
+function isAdvert({ tokens, first, says, leads, amount }: Evidence): boolean {
+	if (!says('advert') || says('code')) return false;
+	const [pitch, report] = [first('advert'), first(...OPERATIONS, 'at')];
+	if (isParticular(tokens)) return pitch < amount && amount < report && amount < Infinity;
+	const reported = amount < pitch && report < pitch;
+	return !reported && (leads('advert') || !leads(...OPERATIONS));
 }
 
-/** `to your account`, `لحسابك`, or with `from`, the reverse. */
-function touchesOwn(tokens: Token[], direction: 'to' | 'from'): boolean {
-	return tokens.some(
-		(token, index) =>
-			is(token, 'yours') &&
-			!token.aside &&
-			(is(tokens[index - 1], direction) || (direction === 'to' && token.key.startsWith('ل')))
-	);
-}
-
-function isAdvert({ tokens, leads, first, amount }: Evidence): boolean {
-	const particular = tokens.some(
-		(token, index) =>
-			token.type === 'time' ||
-			token.type === 'masked' ||
-			token.money?.purpose === 'balance' ||
-			(isDigits(token) && is(neighbour(tokens, index, -1), 'account'))
-	);
-	const percent = tokens.findIndex(({ key }) => key === '%');
-	const pitch = Math.min(first('advert'), percent < 0 ? Infinity : percent);
-	if (pitch === Infinity) return false;
-	if (particular)
-		return (
-			first('advert') < (amount ?? Infinity) &&
-			!OPERATIONS.some((role) => first(role) < (amount ?? Infinity))
-		);
-	const reported =
-		amount !== undefined &&
-		amount < pitch &&
-		(['purchase', 'payment', 'outgoing', 'refund', 'incoming', 'transfer', 'at'] as const).some(
-			(role) => first(role) < pitch
-		);
-	return (
-		!reported &&
-		(leads('advert') || amount === undefined || pitch < amount || !OPERATIONS.some(leads))
-	);
-}
-
-/** A payment to a credit card, as opposed to one made with it. */
-function repaysCard({ tokens, leads, says, first, names }: Evidence): boolean {
-	if (!leads('payment') || says('purchase') || says('bill') || names('merchant', 'at'))
-		return false;
-	const card = says('creditCard') ? first('creditCard') : first('account');
-	if (!says('creditCard') && !/^(?:card|بطاق|البطاق|لبطاق)/.test(tokens[card]?.key ?? ''))
-		return false;
-	const link =
-		tokens[
-			skip(
-				tokens,
-				card - 1,
-				-1,
-				(t) => t.type === 'word' && !isAny(t, ['to', 'from', 'via', 'with', 'payment'])
-			)
-		];
-	if (is(link, 'to')) return true;
-	if (names('to', 'payee', 'from', 'line', 'inside')) return false;
-	if (says('incoming') || is(link, 'payment')) return true;
-	return says('creditCard') && card < first('payment') && !isAny(link, ['from', 'via', 'with']);
+function isCode({ tokens, first, amount }: Evidence): boolean {
+	const announced = amount < Infinity && first('code') < amount;
+	return announced || tokens.some((_, index) => givesCode(tokens, index));
 }
 
 /** `refund of a failed payment` is a refund; `refund was declined` is not. */
-function refundFailed({ tokens, first }: Evidence): boolean {
-	const declined = first('declined');
-	const adjacent = Math.abs(declined - first('refund')) === 1;
-	return adjacent || (declined > first('refund') && is(tokens[declined - 1], 'verb'));
+function isDeclined({ tokens, first, says, leads }: Evidence): boolean {
+	if (!says('declined')) return false;
+	if (!says('refund') || says('notice')) return true;
+	const [declined, refund] = [first('declined'), first('refund')];
+	if (!leads('refund')) return leads('declined') && !is(tokens[refund - 1], 'verb');
+	return (
+		Math.abs(declined - refund) === 1 || (declined > refund && is(tokens[declined - 1], 'verb'))
+	);
 }
 
-function isIncoming(evidence: Evidence): boolean {
-	const { tokens, first, leads, says, names, amount } = evidence;
-	const out = Math.min(first('purchase'), first('outgoing'), first('withdrawal'));
-	const outward = names('payee') && !names('sender', 'from');
-	if (leads('incoming') && first('incoming') < out)
+/** Money that has not moved. A purchase or refund may still say what comes next. */
+function isNotice({ first, leads, amount }: Evidence): boolean {
+	const notice = first('notice');
+	return (
+		leads('notice') &&
+		first('refund') > notice &&
+		!(first('purchase') < notice && amount < notice)
+	);
+}
+
+/** After the amount's sentence, only a status counts: `Status: Reversed`, `It was refunded`. */
+function isRefund({ tokens, first, says, leads }: Evidence): boolean {
+	if (leads('refund') || !says('refund')) return leads('refund');
+	const [before, after] = [tokens[first('refund') - 1], tokens[first('refund') + 1]];
+	const isStatus =
+		before?.key === ':' || is(before, 'verb') || endsSentence(before) || endsSentence(after);
+	return !says('notice') && (isStatus || !leads('purchase'));
+}
+
+/** A payment to a card, as opposed to one made with it. */
+function repaysCard({ tokens, first, says, leads, names }: Evidence): boolean {
+	if (!leads('payment') || !says('card') || says('purchase', 'bill')) return false;
+	if (names('merchant', 'at', 'payee')) return false;
+	const isLink = (token: Token) => isAny(token, ['to', 'from', 'via', 'with', 'payment']);
+	const link =
+		tokens[skip(tokens, first('card') - 1, -1, (t) => t.type === 'word' && !isLink(t))];
+	if (isAny(link, ['to', 'settling']) || tokens[first('card')]?.key.startsWith('ل')) return true;
+	if (names('to', 'from', 'inside')) return false;
+	if (says('incoming')) return true;
+	const inHeading = first('card') < first('payment') && !names('line', 'with');
+	return inHeading && says('settling', 'creditCard');
+}
+
+function isOwnMoney(evidence: Evidence): boolean {
+	const { first, says, leads, names, touchesOwn } = evidence;
+	if (names('at', 'merchant')) return false;
+	const betweenOwn = touchesOwn('from') && touchesOwn('to') && !names('to', 'payee');
+	const byCard =
+		touchesOwn('to') && leads('incoming') && first('via') < first('card') && says('card');
+	return leads('ownAccounts') || betweenOwn || byCard || repaysCard(evidence);
+}
+
+/** The first word of direction decides; without one, the side on which the user's account stands. */
+function isIncoming({ tokens, first, leads, says, names, touchesOwn, amount }: Evidence): boolean {
+	const incoming = first('incoming') < first('purchase', 'outgoing', 'withdrawal');
+	const paidOut = names('payee', 'to') && !names('sender', 'from') && !touchesOwn('to');
+	if (incoming && leads('incoming'))
 		return !(
-			outward &&
-			says('transfer') &&
-			!touchesOwn(tokens, 'to') &&
-			first('transfer') < first('incoming')
+			paidOut &&
+			first('transfer', 'payment') < first('incoming') &&
+			amount < first('incoming')
 		);
-	if (leads('purchase') || leads('withdrawal')) return false;
-	if (
-		touchesOwn(tokens, 'to') &&
-		!touchesOwn(tokens, 'from') &&
-		!leads('bill') &&
-		!names('at', 'merchant')
-	)
-		return !leads('outgoing') || names('from');
-	if (leads('outgoing') || touchesOwn(tokens, 'from')) return false;
-	if (leads('salary') && !names('to', 'payee', 'at')) return true;
-	if (tokens[amount ?? -1]?.money?.sign === '+') return true;
-	if (leads('payment') || leads('bill')) return false;
-	if (says('incoming') && first('incoming') < out) return !names('at', 'merchant');
-	return says('transfer') && names('from', 'sender') && !names('to', 'payee');
+	if (leads('purchase', 'withdrawal', 'bill') || touchesOwn('from') || names('at', 'merchant'))
+		return false;
+	if (touchesOwn('to')) return !leads('outgoing') || names('from');
+	if (leads('outgoing') || paidOut) return false;
+	if (leads('salary') || tokens[amount]?.money?.sign === '+') return true;
+	if (leads('payment')) return false;
+	return incoming || (says('transfer') && names('from', 'sender') && !names('to', 'payee'));
 }
 
-function spending({ says, leads, names, tokens, amount }: Evidence): Operation {
+function spending({ tokens, says, leads, names, amount }: Evidence): Operation {
+	const bought = says('purchase');
 	const isCash =
-		says('cash') && !says('purchase') && (says('withdrawal') || !names('merchant', 'at', 'to'));
-	const isTransfer = says('transfer') && !says('purchase');
+		says('cash') && !bought && (says('withdrawal') || !names('merchant', 'at', 'to'));
 	const sure =
-		(['purchase', 'outgoing', 'withdrawal', 'bill', 'payment', 'fee'] as const).some(leads) ||
+		leads('purchase', 'outgoing', 'withdrawal', 'bill', 'payment', 'fee') ||
 		names('at', 'merchant', 'payee', 'to') ||
-		tokens[amount ?? -1]?.money?.sign === '-';
-	const flow = isCash ? 'none' : isTransfer ? 'sending' : 'purchase';
+		(leads('transaction') && says('card', 'channel')) ||
+		tokens[amount]?.money?.sign === '-';
+	const flow = isCash ? 'none' : says('transfer') && !bought ? 'sending' : 'purchase';
 	return { kind: 'spend', detail: null, flow, sure };
 }
 
-const named = (
+const stated = (
 	kind: Reading['kind'],
 	flow: Operation['flow'],
 	detail: Reading['detail'] = null
-) => ({
-	kind,
-	detail,
-	flow,
-	sure: true,
-});
+): Operation => ({ kind, detail, flow, sure: true });
+const UNRECOGNISED: Operation = { ...stated('other', 'none'), sure: false };
 
-/** Codes and declines are decided first, because both repeat a purchase's amount and merchant. */
-export function findOperation(
-	tokens: Token[],
-	parties: Party[],
-	amount: number | undefined
-): Operation {
-	const evidence = gather(tokens, parties, amount);
-	const { says, leads, names, first } = evidence;
-	const advert = isAdvert(evidence);
-	if (tokens.some((_, index) => givesCode(tokens, index)) && !advert)
-		return named('otp', 'purchase');
-	if (advert) return named('other', 'none', 'advert');
-	if (first('code') < (amount ?? 0)) return named('otp', 'purchase');
-	if (says('declined') && (!leads('refund') || refundFailed(evidence) || leads('notice')))
-		return named('declined', 'purchase');
-	const settled =
-		first('notice') > (amount ?? Infinity) &&
-		(leads('purchase') || names('at')) &&
-		first('purchase') < first('notice');
-	if (leads('notice') && !settled && !(leads('refund') && first('refund') < first('notice')))
-		return named('other', 'none');
-	if (
-		leads('refund') ||
-		(says('refund') && !leads('purchase') && !says('advert')) ||
-		(says('refund') &&
-			!says('notice') &&
-			!says('advert') &&
-			(is(tokens[first('refund') - 1], 'verb') ||
-				tokens[first('refund') - 1]?.key === ':' ||
-				(endsSentence(tokens[first('refund') - 1]) &&
-					endsSentence(tokens[first('refund') + 1]))))
-	) {
-		return named('refund', 'purchase');
+/** Codes and declines come before spending, because both repeat a purchase's amount and merchant. */
+export function findOperation(evidence: Evidence): Operation {
+	const { tokens, amount, says, leads, names } = evidence;
+	if (isAdvert(evidence)) return stated('other', 'none', 'advert');
+	if (isCode(evidence)) return stated('otp', 'purchase');
+	if (isDeclined(evidence)) return stated('declined', 'purchase');
+	if (isNotice(evidence)) return stated('other', 'none');
+	if (isRefund(evidence)) return stated('refund', 'purchase');
+	if (isOwnMoney(evidence)) return stated('other', 'none', 'ownAccounts');
+	if (amount === Infinity) {
+		const isPurchase = leads('purchase') && names('at', 'merchant', 'from', 'to');
+		return isPurchase ? spending(evidence) : UNRECOGNISED;
 	}
-	const betweenOwn =
-		touchesOwn(tokens, 'from') && touchesOwn(tokens, 'to') && !names('to', 'payee', 'at');
-	if ((leads('ownAccounts') && !names('at', 'merchant')) || betweenOwn || repaysCard(evidence)) {
-		return named('other', 'none', 'ownAccounts');
-	}
-	if (amount === undefined && !(names('at', 'merchant', 'from', 'to') && leads('purchase')))
-		return { ...named('other', 'none'), sure: false };
 	if (isIncoming(evidence)) {
-		return named(
+		return stated(
 			'income',
 			says('cash') ? 'none' : 'receiving',
 			says('salary') ? 'salary' : null
 		);
 	}
 	const operation = spending(evidence);
-	const recognised =
-		operation.sure ||
-		OPERATIONS.some(says) ||
-		parties.length > 0 ||
-		says('amount') ||
-		tokens.length < 3;
-	return recognised ? operation : { ...named('other', 'none'), sure: false };
+	const plausible =
+		says(...OPERATIONS, 'amount') ||
+		names('from', 'inside', 'with', 'line', 'subject', 'none') ||
+		tokens.length <= 2;
+	return operation.sure || plausible ? operation : UNRECOGNISED;
 }

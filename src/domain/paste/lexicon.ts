@@ -1,5 +1,5 @@
 import { scan } from './scan';
-import { joined, type Meaning, type Role, type Token } from './token';
+import { mergeRuns, type Meaning, type Role, type Token } from './token';
 import { CUES } from './vocabulary/cues';
 import { CURRENCY_SPELLINGS, OTHER_CURRENCIES } from './vocabulary/currencies';
 import { LABELS } from './vocabulary/labels';
@@ -11,6 +11,7 @@ const ARTICLE = /^ال(?=...)/;
 /** And, with, for and the, which Arabic writes as part of the next word. */
 const PREFIXES = [/^و?(?:ال)?(?=...)/, /^و?(?:[بك]ال|لل|[بلك])(?=...)/];
 const YOUR = /كم?$/;
+const MAY_HAVE_AFFIX = /^[وابلك]|كم?$/;
 
 const root: Branch = { meaning: null, next: new Map() };
 
@@ -45,7 +46,7 @@ MONTHS.forEach((list, index) => {
 
 function follow(branch: Branch, key: string): Branch | undefined {
 	const exact = branch.next.get(key);
-	if (exact || key.length < 4 || key < '\u0621' || branch.next.size === 0) return exact;
+	if (exact || key.length < 4 || !MAY_HAVE_AFFIX.test(key)) return exact;
 	for (const prefix of PREFIXES) {
 		const stem = key.replace(prefix, '');
 		const found =
@@ -57,23 +58,19 @@ function follow(branch: Branch, key: string): Branch | undefined {
 
 /** Makes one token of each longest known phrase, and gives it its meaning. */
 export function lookUp(tokens: Token[]): Token[] {
-	const result: Token[] = [];
-	let taken = 0;
-	tokens.forEach((first, from) => {
-		if (from < taken) return;
-		let longest = first;
-		let branch: Branch | undefined = root;
-		for (let index = from; branch; index++) {
+	return mergeRuns(tokens, (first, from) => {
+		let last = from;
+		let branch = follow(root, first.key);
+		first.meaning = branch?.meaning ?? null;
+		for (let index = from + 1; branch && branch.next.size > 0; index++) {
 			const token = tokens[index];
 			// `a $5 fee` is not in Australian dollars.
-			if (index > from && token?.key === '$' && !token.glued) break;
-			branch = token && follow(branch, token.key);
-			if (!token || !branch?.meaning) continue;
-			longest = joined(first, token, { meaning: branch.meaning });
-			if (token.key === '.') longest.key += '.';
-			taken = index + 1;
+			if (!token || (token.key === '$' && !token.glued)) break;
+			branch = follow(branch, token.key);
+			if (!branch?.meaning) continue;
+			first.meaning = branch.meaning;
+			last = index;
 		}
-		result.push(longest);
+		return last;
 	});
-	return result;
 }

@@ -1,6 +1,7 @@
 import type { Operation } from './kind';
 import type { Party } from './parties';
-import type { Token } from './token';
+import type { Span } from './reading';
+import { endsLine, isAny, OPERATIONS, type Token } from './token';
 
 type Label = Party['label'];
 
@@ -17,6 +18,7 @@ const PREFERENCE: Record<Operation['flow'], Label[][]> = {
 		['line'],
 		['reference'],
 		['none'],
+		['bank'],
 	],
 	sending: [
 		['payee', 'merchant'],
@@ -35,27 +37,35 @@ const PREFERENCE: Record<Operation['flow'], Label[][]> = {
 		['subject'],
 		['reference'],
 		['line'],
-		['none'],
 	],
 	none: [],
 };
-const GUESSES: Label[] = ['reference', 'none'];
+const GUESSES: Label[] = ['reference', 'none', 'bank'];
+const LONGEST = 60;
 
-/** The other party among the message's names. */
-export function chooseMerchant(
+/** A layout that writes its amount as `ب50` writes its merchant as `لمطعم`. */
+function hasLetterLabel(tokens: Token[], { label, from }: Party): boolean {
+	if (label !== 'line' || !tokens[from]?.key.startsWith('ل')) return false;
+	return tokens.some(({ key }, index) => key === 'ب' && endsLine(tokens[index - 1]));
+}
+
+/** Where the other party is named. */
+export function findMerchant(
 	tokens: Token[],
 	parties: Party[],
 	flow: Operation['flow']
-): (Party & { sure: boolean }) | null {
+): (Span & { sure: boolean }) | null {
+	// A first line above a heading is the bank's name.
+	const headed = tokens.some((token) => isAny(token, OPERATIONS));
+	const candidates = parties.filter(({ label, from }) => label !== 'line' || from > 0 || !headed);
 	for (const labels of PREFERENCE[flow]) {
-		const fitting = parties.filter(({ label }) => labels.includes(label));
-		// A name with no label before any other word of the message is usually the bank's.
+		const fitting = candidates.filter(({ label }) => labels.includes(label));
 		const party = fitting.find(({ from }) => from > 0) ?? fitting[0];
 		if (!party) continue;
-		const isHeading = party.label === 'line' && party.from === 0;
-		if (isHeading && tokens.length > party.to + 4) continue;
+		const start = (tokens[party.from]?.start ?? 0) + Number(hasLetterLabel(tokens, party));
+		const end = Math.min(tokens[party.to - 1]?.end ?? 0, start + LONGEST);
 		const rivalled = fitting.some((other) => other !== party && other.from > 0);
-		return { ...party, sure: !GUESSES.includes(party.label) && !rivalled };
+		return { start, end, sure: !GUESSES.includes(party.label) && !rivalled && party.from > 0 };
 	}
 	return null;
 }

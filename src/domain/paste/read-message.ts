@@ -1,13 +1,16 @@
 import { tidyLine, toLatinDigits } from '../text';
 import { findAmount } from './amount';
+import { markAsides } from './asides';
 import { findMoment } from './date';
+import { gatherEvidence } from './evidence';
 import { findOperation } from './kind';
-import { chooseMerchant } from './merchant';
+import { findMerchant } from './merchant';
 import { findParties } from './parties';
 import type { Reading, Span } from './reading';
 import { endsLine, type Token } from './token';
 
-const LONGEST_MERCHANT = 60;
+/** Even a message with no doubt in it can be misread. */
+const MOST_CONFIDENCE = 0.98;
 
 /** What each doubt leaves of the confidence. Any but a missing name or date takes it under 0.8. */
 const LEFT_BY = {
@@ -20,30 +23,32 @@ const LEFT_BY = {
 	noDate: 0.95,
 };
 
+/** The same name whichever digits it came in, and whether or not a notes app curled its marks. */
+const plainName = (name: string) =>
+	toLatinDigits(tidyLine(name)).replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
+
 /** Reads one message, given as its tokens within `source`. */
 export function readMessage(source: string, tokens: Token[], now: Date, home: string): Reading {
 	const offset = tokens[0]?.start ?? 0;
 	const text = source.slice(offset, tokens.at(-1)?.end).trimEnd();
 	const mark = ({ start, end }: Span): Span => ({ start: start - offset, end: end - offset });
-	const words = endsLine(tokens.at(-1)) ? tokens.slice(0, -1) : tokens;
+	// What passed for small print may have been the opening of this message.
+	const words = markAsides(endsLine(tokens.at(-1)) ? tokens.slice(0, -1) : tokens);
 
 	const found = findAmount(words, home);
 	const parties = findParties(words);
-	const { kind, detail, flow, sure } = findOperation(words, parties, found?.index);
+	const { kind, detail, flow, sure } = findOperation(
+		gatherEvidence(words, parties, found?.index ?? Infinity)
+	);
 	const sum = detail === 'advert' ? undefined : words[found?.index ?? -1];
-	const party = chooseMerchant(words, parties, flow);
+	const party = findMerchant(words, parties, flow);
 	const moment = findMoment(words, now);
 
 	const marks: Reading['marks'] = {};
 	if (sum) marks.amount = mark(sum);
 	if (moment.span) marks.date = mark(moment.span);
-	let merchant: string | null = null;
-	if (party) {
-		const start = words[party.from]?.start ?? 0;
-		const end = Math.min(words[party.to - 1]?.end ?? 0, start + LONGEST_MERCHANT);
-		merchant = toLatinDigits(tidyLine(source.slice(start, end)));
-		marks.merchant = mark({ start, end: start + merchant.length });
-	}
+	const merchant = party && plainName(source.slice(party.start, party.end));
+	if (merchant) marks.merchant = mark({ start: party.start, end: party.start + merchant.length });
 
 	const amount = sum?.money?.decimal ?? null;
 	const movesMoney = kind === 'spend' || kind === 'refund' || kind === 'income';
@@ -57,7 +62,7 @@ export function readMessage(source: string, tokens: Token[], now: Date, home: st
 	if (!amount && (movesMoney || !sure)) doubts.push('noAmount');
 	if (movesMoney && !merchant && flow !== 'none') doubts.push('noMerchant');
 	if (movesMoney && !moment.date) doubts.push('noDate');
-	const confidence = doubts.reduce((left, doubt) => left * LEFT_BY[doubt], 1);
+	const confidence = doubts.reduce((left, doubt) => left * LEFT_BY[doubt], MOST_CONFIDENCE);
 
 	return {
 		text,

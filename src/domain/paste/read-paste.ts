@@ -1,5 +1,6 @@
 import { toDate, type LocalTime } from '../calendar';
 import { tidyParagraphs } from '../text';
+import { markAsides } from './asides';
 import { splitBurst } from './burst';
 import { splitChat } from './chat';
 import { joinMoney } from './figures';
@@ -8,8 +9,8 @@ import { markPurposes } from './purposes';
 import { readMessage } from './read-message';
 import type { Reading } from './reading';
 import { scan } from './scan';
-import { markSentences } from './sentences';
-import { joinSpelledDates } from './spelled-dates';
+import { markStops } from './sentences';
+import { joinDates } from './spelled-dates';
 
 export const PASTE_LIMITS = { characters: 100_000, messages: 200 };
 
@@ -17,8 +18,8 @@ const RARE_LINE_END = /[\v\f\u0085\u2028\u2029]/g;
 const JOINER_OUTSIDE_EMOJI = /\u200d(?![\ud800-\udbff\u2600-\u27bf])/g;
 
 function tokenise(text: string, homeCurrency: string) {
-	const words = markSentences(joinSpelledDates(lookUp(scan(text))));
-	return markPurposes(joinMoney(words, homeCurrency));
+	const words = markStops(joinDates(lookUp(scan(text))));
+	return markAsides(markPurposes(joinMoney(words, homeCurrency)));
 }
 
 /** Reads every bank message in a paste. docs/paste.md describes the stages. */
@@ -31,7 +32,9 @@ export function readPaste(
 		text.replace(RARE_LINE_END, '\n').replace(JOINER_OUTSIDE_EMOJI, '')
 	);
 	const messages = splitChat(tidy).flatMap((post) =>
-		splitBurst(tokenise(post, homeCurrency)).map((tokens) => ({ post, tokens }))
+		splitBurst(tokenise(post, homeCurrency), homeCurrency, PASTE_LIMITS.messages).map(
+			(tokens) => ({ post, tokens })
+		)
 	);
 	if (messages.length > PASTE_LIMITS.messages) return { refused: 'messages' };
 	const today = toDate(now);

@@ -1,61 +1,87 @@
 import { foldText, toLatinDigits } from '../text';
 import type { Token } from './token';
 
-const ARABIC_LETTER = '\\u0621-\\u065f\\u066e-\\u06d3\\ufb50-\\ufdfb\\ufe70-\\ufefc';
-const LATIN_LETTER = 'a-zA-ZÀ-ÖØ-öø-ɏ\\u0300-\\u036f';
-const NO_LETTER = `(?![${LATIN_LETTER}${ARABIC_LETTER}])`;
-const HALF_OF_DAY = ` ?(?:[aApP]\\.?[mM]|صباح[اًٌ]*|مساء[اً]*|ص|م)${NO_LETTER}`;
-const SEPARATOR = '[.,٫٬．，]';
+const ARABIC = '\\u0621-\\u065f\\u066e-\\u06d3\\ufb50-\\ufdfb\\ufe70-\\ufefc';
+const LATIN = 'a-zA-ZÀ-ÖØ-öø-ɏ\\u0300-\\u036f';
+const OTHER_SCRIPTS = '\\u0370-\\u05ff\\u0900-\\u1fff\\u3040-\\ud7ff';
+const WORD_END = `(?![${LATIN}${ARABIC}])`;
+const HALF_OF_DAY = ` ?(?:[aApP]\\.?[mM]|صباح[اًٌ]*|مساء[اً]*|ص|م)${WORD_END}`;
+const DAY_OR_YEAR = '(?:\\d{4}|\\d\\d?)';
+const dateWith = (mark: string) =>
+	`${DAY_OR_YEAR}${mark}\\d\\d?${mark}${DAY_OR_YEAR}(?!\\d|${mark}\\d\\d?${mark})`;
 
-/** Tried in order. A word ends where its script does, so `عندPANDA` is two words. */
-const SHAPES: [Token['type'], string][] = [
-	['gap', '\\n\\n+'],
-	['line', '\\n'],
-	[
-		'date',
-		['/', '-', '\\.', '\\\\']
-			.map(
-				(mark) =>
-					`(?:\\d{4}|\\d\\d?)${mark}\\d\\d?${mark}(?:\\d{4}|\\d\\d?)(?!\\d|${mark}\\d\\d?${mark})`
-			)
-			.join('|'),
-	],
-	['time', `(?:[01]?\\d|2[0-3]):[0-5]\\d(?::[0-5]\\d(?:\\.\\d{3})?)?(?!\\d)(?:${HALF_OF_DAY})?`],
-	['time', `[01]?\\d(?:\\.[0-5]\\d)? ?[aApP][mM]${NO_LETTER}`],
-	[
-		'masked',
-		'\\d{0,12}[*•xX]{1,24}\\d[\\d*•xX]{0,30}(?![\\d*•]|[.,٫]\\d\\d)|\\d{1,12}(?:[*•]+|[xX]{2,})',
-	],
-	['date', '[0-3]?\\d[/-][0-3]?\\d(?!\\d|[/.,-]\\d)'],
-	['number', `\\d+(?:${SEPARATOR}\\d+|['’،]\\d{3}(?!\\d))*`],
-	[
-		'word',
-		`[بل]ـ+|[${ARABIC_LETTER}]+|[${LATIN_LETTER}]+|[\\u0370-\\u05ff\\u0900-\\u09e5\\u3040-\\ud7ff]+`,
-	],
-	['sign', '\\*+|[^ ]'],
+const shape = (type: Token['type'], ...spellings: string[]) => ({
+	type,
+	pattern: new RegExp(spellings.join('|'), 'y'),
+});
+const MASKED = shape(
+	'masked',
+	'\\d{0,12}[*•xX]{1,24}\\d[\\d*•xX]{0,30}(?![\\d*•]|[.,٫]\\d\\d)',
+	'\\d{1,12}(?:[*•]+|[xX]{2,})'
+);
+/** The shapes that start with a digit, and then the others, in the order in which they are tried. */
+const NUMERIC = [
+	shape('date', ...[' ?/ ?', '-', '\\.', '\\\\'].map(dateWith), '20\\d\\d:[01]\\d:[0-3]\\d'),
+	shape(
+		'time',
+		`(?:[01]?\\d|2[0-3]):[0-5]\\d(?::[0-5]\\d(?:\\.\\d{3})?)?(?!\\d)(?:${HALF_OF_DAY})?`,
+		`[01]?\\d(?:\\.[0-5]\\d)? ?[aApP][mM]${WORD_END}`
+	),
+	MASKED,
+	shape('date', '[0-3]?\\d[/-][0-3]?\\d(?!\\d|[/.,-]\\d)'),
+	shape('number', "\\d+(?:[.,٫٬．，]\\d+|['’،]\\d{3}(?!\\d))*"),
 ];
-const ANY_SHAPE = new RegExp(SHAPES.map(([, shape]) => `(${shape})`).join('|'), 'g');
-const PLAIN = /^[\n -~]*$/;
+const OTHERS = [
+	MASKED,
+	// A word ends where its script or its case changes: `عندPANDA`, `SARPurchase`.
+	shape(
+		'word',
+		'[بل]ـ+',
+		`[${ARABIC}]+`,
+		'[a-zA-Z]+?(?=[A-Z][a-z]{5})',
+		`[${LATIN}]+`,
+		`[${OTHER_SCRIPTS}]+`
+	),
+	shape('gap', '\\n\\n+'),
+	shape('line', '\\n'),
+	shape('sign', '\\*+', '.'),
+];
+
+const FOLDABLE = /[^\n -~ا-بت-غف-وي]/g;
+const foldedLetters = new Map([['’', "'"]]);
+
+/** Folding whole words would take a third of the reader's time. */
+function foldLetter(letter: string): string {
+	const folded = foldedLetters.get(letter) ?? foldText(letter);
+	foldedLetters.set(letter, folded);
+	return folded;
+}
+
+function tokenAt(text: string, start: number): Token {
+	const first = text.charAt(start);
+	let type: Token['type'] = 'sign';
+	let end = start + 1;
+	for (const candidate of first >= '0' && first <= '9' ? NUMERIC : OTHERS) {
+		candidate.pattern.lastIndex = start;
+		if (!candidate.pattern.test(text)) continue;
+		type = candidate.type;
+		end = candidate.pattern.lastIndex;
+		break;
+	}
+	const raw = text.slice(start, end);
+	const key = raw.toLowerCase().replace(FOLDABLE, foldLetter);
+	const glued = start > 0 && text[start - 1] !== ' ';
+	return { type, start, end, raw, key, glued, meaning: null, money: null, aside: false };
+}
 
 /** Cuts tidy text into words, numbers, dates, times and signs. */
 export function scan(text: string): Token[] {
-	const tokens: Token[] = [];
 	const latin = toLatinDigits(text);
-	ANY_SHAPE.lastIndex = 0;
-	for (let match = ANY_SHAPE.exec(latin); match; match = ANY_SHAPE.exec(latin)) {
-		const raw = match[0];
-		const start = match.index;
-		tokens.push({
-			type: SHAPES[match.indexOf(raw, 1) - 1]?.[0] ?? 'sign',
-			start,
-			end: start + raw.length,
-			raw,
-			key: PLAIN.test(raw) ? raw.toLowerCase() : foldText(raw),
-			glued: tokens.at(-1)?.end === start,
-			meaning: null,
-			money: null,
-			aside: false,
-		});
+	const tokens: Token[] = [];
+	for (let start = 0; start < latin.length;) {
+		const token = latin[start] === ' ' ? null : tokenAt(latin, start);
+		if (token) tokens.push(token);
+		start = token?.end ?? start + 1;
 	}
 	return tokens;
 }

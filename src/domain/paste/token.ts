@@ -59,6 +59,8 @@ export const OPERATIONS: readonly Role[] = [
 	'declined',
 	'ownAccounts',
 ];
+export const MONEY_LABELS: readonly Role[] = ['amount', 'balance', 'fee', 'rate', 'total'];
+export const PARTY_LABELS: readonly Role[] = ['at', 'merchant', 'payee', 'sender', 'from', 'to'];
 export const PREPOSITIONS: readonly Role[] = ['at', 'from', 'to', 'inside', 'with', 'via'];
 
 export function is(token: Token | undefined, role: Role): boolean {
@@ -66,7 +68,9 @@ export function is(token: Token | undefined, role: Role): boolean {
 }
 
 export function isAny(token: Token | undefined, roles: readonly Role[]): boolean {
-	return token?.meaning?.roles.some((role) => roles.includes(role)) ?? false;
+	if (!token?.meaning) return false;
+	for (const role of token.meaning.roles) if (roles.includes(role)) return true;
+	return false;
 }
 
 /** True past either end of the text too. */
@@ -106,7 +110,27 @@ export function neighbour(tokens: Token[], index: number, step: 1 | -1): Token |
 	return tokens[skip(tokens, index + step, step, (t) => isPadding(t) && !is(t, 'at'))];
 }
 
-/** Several tokens as one. */
-export function joined(first: Token, last: Token, changes: Partial<Token>): Token {
-	return { ...first, end: last.end, ...changes };
+/** The digits of a card or an account. */
+export function namesAccount(tokens: Token[], index: number): boolean {
+	const type = tokens[index]?.type;
+	if (type !== 'number') return type === 'masked';
+	const label = tokens[skip(tokens, index - 1, -1, (t) => isPadding(t) || is(t, 'reference'))];
+	return isAny(label, ['account', 'channel']);
+}
+
+/**
+ * Walks the tokens, letting each take in those up to the index that `merge` returns. `merge` may
+ * change the token that it is given, which then stands for the whole run.
+ */
+export function mergeRuns(
+	tokens: Token[],
+	merge: (first: Token, index: number) => number
+): Token[] {
+	const runs: Token[] = [];
+	for (let index = 0, first = tokens[0]; first; first = tokens[++index]) {
+		index = merge(first, index);
+		first.end = tokens[index]?.end ?? first.end;
+		runs.push(first);
+	}
+	return runs;
 }
