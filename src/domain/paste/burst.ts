@@ -1,92 +1,19 @@
 import { givesCode } from './codes';
 import { bestCut, BREAK, stretch, type Cut } from './cuts';
-import { isPrincipal } from './purposes';
-import {
-	endsLine,
-	is,
-	isAny,
-	isMoment,
-	namesAccount,
-	neighbour,
-	PARTY_LABELS,
-	type Money,
-	type Token,
-} from './token';
+import { describe, isFinished, isOneLiner, isSum, REACH, standsAlone, type Part } from './parts';
+import { isAny, type Token } from './token';
 
-/** What one side of a cut holds. */
-type Part = {
-	sum: Money | null;
-	code: boolean;
-	notice: boolean;
-	inward: boolean;
-	party: boolean;
-	account: boolean;
-	moment: boolean;
-	balance: boolean;
-	/** It ends in a full stop or in small print. */
-	closed: boolean;
-	lines: number;
-	/** Its first line is a sentence, not a heading or a field. */
-	prose: boolean;
-};
-
-/** Longer than any message, so that describing each side stays linear. */
-const REACH = 120;
+/** No message has more places that look like the start of another. */
 const MOST_CUTS = 6;
-const FEWEST_IN_SENTENCE = 4;
-
-const isSum = (token: Token) =>
-	isPrincipal(token) && (!!token.money?.currency || token.money?.purpose === 'amount');
-
-function namesParty(tokens: Token[], index: number): boolean {
-	if (!isAny(tokens[index], PARTY_LABELS)) return false;
-	const value = neighbour(tokens, index, 1);
-	return !!value && !value.money && !isAny(value, ['yours', 'account', 'amount']);
-}
-
-function describe(tokens: Token[], from: number, to: number, home: string): Part {
-	const part = tokens.slice(from, Math.min(to, from + REACH));
-	const said = part.filter(({ aside }) => !aside);
-	const sums = part.filter(isSum);
-	const last = part.at(endsLine(part.at(-1)) ? -2 : -1);
-	const firstLine = part.findIndex(endsLine);
-	return {
-		sum: (sums.find(({ money }) => money?.currency === home) ?? sums[0])?.money ?? null,
-		code: part.some((_, index) => givesCode(part, index)),
-		notice: said.some((token) => is(token, 'notice') || is(token, 'advert')),
-		inward: said.some((token) => isAny(token, ['incoming', 'salary', 'refund'])),
-		party: said.some((_, index) => namesParty(said, index)),
-		account: part.some((_, index) => namesAccount(part, index)),
-		moment: said.some(isMoment),
-		balance: said.some(({ money }) => money?.purpose === 'balance'),
-		closed: last?.type === 'stop' || !!last?.aside,
-		lines: part.slice(0, -1).filter(endsLine).length + 1,
-		prose:
-			part
-				.slice(0, firstLine < 0 ? undefined : firstLine)
-				.filter(({ type }) => type !== 'sign').length >= FEWEST_IN_SENTENCE,
-	};
-}
-
-const standsAlone = (part: Part) => part.party || part.moment;
-const isOneLiner = (part: Part) => part.lines === 1 && part.party && part.prose;
-const isFinished = (part: Part) => part.moment || part.balance;
 
 /** Two sums are one message's when the second only repeats the first, or gives its local value. */
 function separatesSums(earlier: Part, later: Part, cut: Cut, home: string): boolean {
 	const apart = cut.strength === BREAK.gap;
 	// `Your next payment is due…` belongs to the purchase above it.
 	if (later.notice && !later.account && !later.party) return apart && cut.opens;
-	if (
-		later.code &&
-		!later.prose &&
-		!apart &&
-		!isFinished(earlier) &&
-		!earlier.closed &&
-		!earlier.code &&
-		!later.party
-	)
-		return false;
+	const isCodeField = later.code && !later.prose && !later.party;
+	const isOpen = !apart && !isFinished(earlier) && !earlier.closed && !earlier.code;
+	if (isCodeField && isOpen) return false;
 	const converts = earlier.sum?.currency !== home && later.sum?.currency === home;
 	const restates = (converts || earlier.sum?.decimal === later.sum?.decimal) && !later.inward;
 	if (!cut.opens)
@@ -111,13 +38,9 @@ function closesWithoutSum(earlier: Part, later: Part, { strength }: Cut): boolea
 /** A code after a purchase's fields is that purchase's code, unless it has a sentence to itself. */
 function opensWithoutSum(earlier: Part, later: Part, { strength }: Cut): boolean {
 	const apart = strength === BREAK.gap;
-	if (!later.code)
-		return (
-			later.account &&
-			(apart ||
-				(later.lines > 1 && strength === BREAK.line) ||
-				(isFinished(earlier) && strength !== BREAK.sentence))
-		);
+	const hasFields = later.lines > 1 && strength === BREAK.line;
+	const afterEnd = isFinished(earlier) && strength !== BREAK.sentence;
+	if (!later.code) return later.account && (apart || hasFields || afterEnd);
 	if (earlier.code) return later.prose && apart;
 	if (apart && (isOneLiner(earlier) || earlier.balance)) return true;
 	const afterWhole = strength === BREAK.line && (earlier.moment || earlier.lines === 1);

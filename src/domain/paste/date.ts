@@ -1,6 +1,4 @@
-import { isExists, startOfDay } from 'date-fns';
-
-import { toDay, type Day } from '../calendar';
+import { dayOf, type Day, type LocalTime } from '../calendar';
 import type { Span } from './reading';
 import { is, isAny, isMoment, isPadding, neighbour, skip, type Token } from './token';
 
@@ -12,12 +10,15 @@ export type Moment = {
 	span: Span | null;
 };
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const DAY_MINUTES = 24 * 60;
+const DAY_MS = DAY_MINUTES * 60 * 1000;
 const RECENT_DAYS = 14;
 const YEAR_DAYS = 366;
 /** `02/10/27` does not mean the year 2002. */
 const CREDIBLE_DAYS = 10 * YEAR_DAYS;
 const EARLIEST_YEAR = 2000;
+
+const twoDigits = (part: number) => String(part).padStart(2, '0');
 
 function readTime({ key }: Token): [hours: number, minutes: number] {
 	const [, digits = '0', minutes = '0'] = /^(\d+)(?:[:.](\d\d))?/.exec(key) ?? [];
@@ -26,46 +27,51 @@ function readTime({ key }: Token): [hours: number, minutes: number] {
 	return [(hours % 12) + (/p|\d ?م/.test(key) ? 12 : 0), Number(minutes)];
 }
 
-/** Every real day, at most 24 hours ahead, that the digits can mean. The most recent is first. */
-function readings(key: string, now: Date, [hours, minutes]: [number, number]) {
-	const [a = '', b = '', c] = key.split(/[^\d?]+/);
-	const inYears = (years: number[], month: string, day: string) =>
-		years
-			.filter(
-				(year) => year >= EARLIEST_YEAR && isExists(year, Number(month) - 1, Number(day))
-			)
-			.map((year) => new Date(year, Number(month) - 1, Number(day), hours, minutes))
-			.filter((date) => date.getTime() - now.getTime() <= DAY_MS)
-			.slice(0, 1);
-	const written = (year: string) => [Number(year.length === 2 ? `20${year}` : year)];
-	const latest = [1, 0, -1].map((shift) => now.getFullYear() + shift);
+/** A wall-clock time as days since 1970, which compares and subtracts with no time zone. */
+export const toDays = (time: LocalTime): number => Date.parse(`${time}Z`) / DAY_MS;
+const dayText = (days: number): Day => dayOf(new Date(days * DAY_MS).toISOString());
+const recentFirst = (one: number, other: number) => other - one;
 
-	if (c === undefined) return { usual: inYears(latest, b, a), monthFirst: inYears(latest, a, b) };
-	if (a === '?') return { usual: inYears(latest, b, c), monthFirst: [] };
-	const usual = [...inYears(written(c), b, a), ...inYears(written(a), b, c)];
-	return {
-		usual: usual.sort((one, other) => other.getTime() - one.getTime()),
-		monthFirst: inYears(written(c), a, b),
+/** Every real day up to `last` that the digits can mean. */
+function readings(key: string, last: number) {
+	const [a = '', b = '', c] = key.split(/[^\d?]+/);
+	const inYear = (written: string | number, month: string, day: string): number[] => {
+		const year = Number(String(written).length === 2 ? `20${written}` : written);
+		const date = new Date(Date.UTC(year, Number(month) - 1, Number(day)));
+		const exists = date.getUTCMonth() === Number(month) - 1 && date.getUTCFullYear() === year;
+		const days = date.getTime() / DAY_MS;
+		return year >= EARLIEST_YEAR && exists && days <= last ? [days] : [];
 	};
+	const latest = (month: string, day: string) => {
+		const year = new Date(last * DAY_MS).getUTCFullYear();
+		return [...inYear(year, month, day), ...inYear(year - 1, month, day)].slice(0, 1);
+	};
+
+	if (c === undefined) return { usual: latest(b, a), monthFirst: latest(a, b) };
+	if (a === '?') return { usual: latest(b, c), monthFirst: [] };
+	const usual = inYear(c, b, a)
+		.concat(inYear(a, b, c))
+		.sort(recentFirst);
+	return { usual, monthFirst: inYear(c, a, b) };
 }
 
-function choose(key: string, now: Date, time: [number, number]) {
-	const { usual, monthFirst } = readings(key, now, time);
-	const today = startOfDay(now).getTime();
-	const age = (date: Date) => Math.round((today - startOfDay(date).getTime()) / DAY_MS);
+function choose(key: string, now: number, [hours, minutes]: [number, number]) {
+	const ahead = Math.round(now * DAY_MINUTES) + DAY_MINUTES - (hours * 60 + minutes);
+	const { usual, monthFirst } = readings(key, Math.floor(ahead / DAY_MINUTES));
+	const age = (days: number) => Math.floor(now) - days;
 	const [likely, swapped] = [usual[0], monthFirst[0]];
 	const onlyWithin = (days: number) =>
 		likely && swapped && age(swapped) <= days && age(likely) > days;
 	const swap = onlyWithin(RECENT_DAYS) || onlyWithin(CREDIBLE_DAYS);
 	const best = swap ? swapped : (likely ?? swapped);
 	if (!best) return null;
-	const other = [...usual, ...monthFirst]
-		.filter((date) => date.getTime() !== best.getTime())
-		.filter((date) => age(date) < YEAR_DAYS)
-		.sort((one, another) => another.getTime() - one.getTime())[0];
+	const other = usual
+		.concat(monthFirst)
+		.sort(recentFirst)
+		.find((days) => days !== best && age(days) < YEAR_DAYS);
 	return {
-		date: toDay(best),
-		otherDate: other ? toDay(other) : null,
+		date: dayText(best),
+		otherDate: other ? dayText(other) : null,
 		sure: !swap && age(best) < YEAR_DAYS,
 	};
 }
@@ -87,7 +93,7 @@ function standing(tokens: Token[], index: number): number {
 	return 1 + (yearless ? 0 : 2) + (timed ? 2 : 0) + (labelled ? 1 : 0);
 }
 
-export function findMoment(tokens: Token[], now: Date): Moment {
+export function findMoment(tokens: Token[], now: number): Moment {
 	let index = -1;
 	let best = 0;
 	tokens.forEach((_, at) => {
@@ -101,7 +107,7 @@ export function findMoment(tokens: Token[], now: Date): Moment {
 	const chosen = token && choose(token.key, now, time ?? [0, 0]);
 	return {
 		date: chosen?.date ?? null,
-		time: time?.map((part) => String(part).padStart(2, '0')).join(':') ?? null,
+		time: time?.map(twoDigits).join(':') ?? null,
 		otherDate: chosen?.otherDate ?? null,
 		sure: !token || (chosen?.sure ?? false),
 		span: token ? { start: token.start, end: token.end } : null,

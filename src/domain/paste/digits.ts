@@ -30,7 +30,9 @@ export function isCurrency(tokens: Token[], index: number): boolean {
 
 /** Takes in `.35` and `1 250,50`, which the scanner leaves in pieces. */
 export function digitsAt(tokens: Token[], first: number): Digits | null {
-	const [before, token, after] = [tokens[first - 1], tokens[first], tokens[first + 1]];
+	const before = tokens[first - 1];
+	const token = tokens[first];
+	const after = tokens[first + 1];
 	const isPoint = token?.key === '.' || token?.key === '٫';
 	if (isPoint && after?.glued && after.type === 'number') {
 		if (token.glued && before?.type === 'number') return null;
@@ -52,6 +54,7 @@ export function digitsAt(tokens: Token[], first: number): Digits | null {
 	}
 	if (token?.type !== 'number') return null;
 	const digits = { first, last: first, text: token.raw, doubtful: false };
+	if (after?.type !== 'number') return digits;
 	const label = neighbour(tokens, first, -1);
 	const mayGroup = endsLine(label) || isCurrency(tokens, first - 1) || isAny(label, BEFORE_MONEY);
 	while (mayGroup && /^[1-9]\d{0,2}(?: \d{3}){0,2}$/.test(digits.text)) {

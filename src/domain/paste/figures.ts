@@ -88,6 +88,7 @@ function figureAt(tokens: Token[], index: number): { digits: Digits; currency?: 
 /** Makes one token of each sum of money. */
 export function joinMoney(tokens: Token[], home: string): Token[] {
 	return mergeRuns(tokens, (first, index) => {
+		if (first.type === 'word' && !first.meaning?.currencies.length) return index;
 		const figure = figureAt(tokens, index);
 		if (!figure) return index;
 		const { digits, currency } = figure;

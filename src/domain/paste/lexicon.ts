@@ -46,7 +46,7 @@ MONTHS.forEach((list, index) => {
 
 function follow(branch: Branch, key: string): Branch | undefined {
 	const exact = branch.next.get(key);
-	if (exact || key.length < 4 || !MAY_HAVE_AFFIX.test(key)) return exact;
+	if (exact || key.length < 4 || key < 'ء' || !MAY_HAVE_AFFIX.test(key)) return exact;
 	for (const prefix of PREFIXES) {
 		const stem = key.replace(prefix, '');
 		const found =

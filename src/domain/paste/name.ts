@@ -29,6 +29,7 @@ const LABELS: Role[] = [
 	'payee',
 	'sender',
 ];
+const RESUMES_ARABIC: Role[] = [...PREPOSITIONS, 'when', 'yours'];
 /** Longer than any name, so that a text of nothing but labels is still read in linear time. */
 const MOST_TOKENS = 32;
 const ACCOUNT_DIGITS = 6;
@@ -61,7 +62,7 @@ function resumesSentence(tokens: Token[], index: number): boolean {
 	const switchesScript = isArabic(token) !== isArabic(before);
 	if (!token.meaning || (token.glued && !switchesScript)) return false;
 	if (isAny(token, ['via', 'verb']) || token.key.startsWith('ref')) return true;
-	if (isArabic(token)) return switchesScript || isAny(token, [...PREPOSITIONS, 'when', 'yours']);
+	if (isArabic(token)) return switchesScript || isAny(token, RESUMES_ARABIC);
 	if (!isLower(token)) return isAny(token, PREPOSITIONS) && isAny(after, ['channel', 'country']);
 	if (isAny(token, PREPOSITIONS)) {
 		const withinTitle =

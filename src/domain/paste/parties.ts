@@ -106,8 +106,8 @@ function isName(tokens: Token[], party: Party): boolean {
 
 function labelledParty(tokens: Token[], index: number, hasLines: boolean): Party | null {
 	const token = tokens[index];
-	const label = token?.meaning && INTRODUCERS.find((role) => is(token, role));
-	if (!label || token.aside) return null;
+	const label = isAny(token, INTRODUCERS) && INTRODUCERS.find((role) => is(token, role));
+	if (!label || token?.aside) return null;
 	const colon = tokens[index + 1]?.key === ':';
 	if (label === 'subject' && !colon && !endsLine(tokens[index + 1])) return null;
 	// `to beneficiary X` is read from its second label.
@@ -141,7 +141,7 @@ function bareParty(tokens: Token[], index: number): Party | null {
 	const [before, token] = [tokens[index - 1], tokens[index]];
 	if (!token || token.aside || isAny(token, NEVER_FIRST) || isAny(token, PROSE)) return null;
 	const startsLine = endsLine(before);
-	if (startsLine ? token.type === 'sign' : !startsMidLine(tokens, index)) return null;
+	if (!startsLine && !startsMidLine(tokens, index)) return null;
 	const name = nameAt(tokens, index, 'bare');
 	if (!name) return null;
 	const after = tokens[name.to];
@@ -169,6 +169,7 @@ export function findParties(tokens: Token[]): Party[] {
 	const hasLines = tokens.some(endsLine);
 	const parties: Party[] = [];
 	for (let index = 0; index < tokens.length; index++) {
+		if (tokens[index]?.type === 'sign' && !tokens[index]?.meaning) continue;
 		const party = labelledParty(tokens, index, hasLines) ?? bareParty(tokens, index);
 		if (!party || !isName(tokens, party)) continue;
 		parties.push(isBank(tokens, party) ? { ...party, label: 'bank' } : party);

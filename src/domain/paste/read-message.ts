@@ -28,7 +28,7 @@ const plainName = (name: string) =>
 	toLatinDigits(tidyLine(name)).replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
 
 /** Reads one message, given as its tokens within `source`. */
-export function readMessage(source: string, tokens: Token[], now: Date, home: string): Reading {
+export function readMessage(source: string, tokens: Token[], now: number, home: string): Reading {
 	const offset = tokens[0]?.start ?? 0;
 	const text = source.slice(offset, tokens.at(-1)?.end).trimEnd();
 	const mark = ({ start, end }: Span): Span => ({ start: start - offset, end: end - offset });

@@ -1,8 +1,9 @@
-import { toDate, type LocalTime } from '../calendar';
+import type { LocalTime } from '../calendar';
 import { tidyParagraphs } from '../text';
 import { markAsides } from './asides';
 import { splitBurst } from './burst';
 import { splitChat } from './chat';
+import { toDays } from './date';
 import { joinMoney } from './figures';
 import { lookUp } from './lexicon';
 import { markPurposes } from './purposes';
@@ -37,10 +38,8 @@ export function readPaste(
 		)
 	);
 	if (messages.length > PASTE_LIMITS.messages) return { refused: 'messages' };
-	const today = toDate(now);
+	const days = toDays(now);
 	return {
-		readings: messages.map(({ post, tokens }) =>
-			readMessage(post, tokens, today, homeCurrency)
-		),
+		readings: messages.map(({ post, tokens }) => readMessage(post, tokens, days, homeCurrency)),
 	};
 }

@@ -32,7 +32,6 @@ const NUMERIC = [
 	shape('number', "\\d+(?:[.,٫٬．，]\\d+|['’،]\\d{3}(?!\\d))*"),
 ];
 const OTHERS = [
-	MASKED,
 	// A word ends where its script or its case changes: `عندPANDA`, `SARPurchase`.
 	shape(
 		'word',
@@ -46,6 +45,8 @@ const OTHERS = [
 	shape('line', '\\n'),
 	shape('sign', '\\*+', '.'),
 ];
+
+const MASK_FIRST = [MASKED, ...OTHERS];
 
 const FOLDABLE = /[^\n -~ا-بت-غف-وي]/g;
 const foldedLetters = new Map([['’', "'"]]);
@@ -61,7 +62,8 @@ function tokenAt(text: string, start: number): Token {
 	const first = text.charAt(start);
 	let type: Token['type'] = 'sign';
 	let end = start + 1;
-	for (const candidate of first >= '0' && first <= '9' ? NUMERIC : OTHERS) {
+	const isDigit = first >= '0' && first <= '9';
+	for (const candidate of isDigit ? NUMERIC : '*•xX'.includes(first) ? MASK_FIRST : OTHERS) {
 		candidate.pattern.lastIndex = start;
 		if (!candidate.pattern.test(text)) continue;
 		type = candidate.type;
@@ -69,7 +71,8 @@ function tokenAt(text: string, start: number): Token {
 		break;
 	}
 	const raw = text.slice(start, end);
-	const key = raw.toLowerCase().replace(FOLDABLE, foldLetter);
+	const lower = raw.toLowerCase();
+	const key = lower.search(FOLDABLE) < 0 ? lower : lower.replace(FOLDABLE, foldLetter);
 	const glued = start > 0 && text[start - 1] !== ' ';
 	return { type, start, end, raw, key, glued, meaning: null, money: null, aside: false };
 }

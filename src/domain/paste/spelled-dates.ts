@@ -50,6 +50,7 @@ function spelledDate(tokens: Token[], index: number): { key: string; last: numbe
 /** Settles which tokens are dates, where the digits alone do not show it. */
 export function joinDates(tokens: Token[]): Token[] {
 	return mergeRuns(tokens, (first, index) => {
+		if (first.type !== 'date' && first.type !== 'number' && !first.meaning?.month) return index;
 		if (isFalseDate(tokens, index)) first.type = 'word';
 		const spelled = spelledDate(tokens, index);
 		const key = spelled?.key ?? labelledDate(tokens, index);

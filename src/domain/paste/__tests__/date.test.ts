@@ -41,6 +41,10 @@ test.each([
 	expect(dated(written)).toMatchObject({ date, otherDate, unsure: sure ? [] : ['date'] });
 });
 
+test('a date with no year may be tomorrow, in the new year', () => {
+	expect(dated('01/01 00:30', '2026-12-31T23:00:00').date).toBe('2027-01-01');
+});
+
 test('prefers month first to a date decades old', () => {
 	expect(dated('02/10/27', '2027-03-20T09:00:00')).toMatchObject({
 		date: '2027-02-10',
