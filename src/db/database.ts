@@ -1,10 +1,11 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
-import type { Entity } from '@/domain/records';
+import { ENTITIES, type Entity } from '@/domain/records';
 
 import { inTransaction, type Connection } from './connection';
 import { migrate } from './migrate';
 import type { Sql } from './rows';
+import { pendingOps, syncState, TABLES } from './schema';
 import { Writer } from './writer';
 
 type Environment = { now: () => Date; newId: () => string };
@@ -61,6 +62,16 @@ export class Database {
 			for (const listener of this.listeners) listener(writer.changed);
 			return result;
 		});
+	}
+
+	/** Empties every table, then rewrites the file so that no free page keeps what was there. */
+	async erase(): Promise<void> {
+		await this.write(async (writer) => {
+			for (const table of [...Object.values(TABLES), pendingOps, syncState])
+				await writer.sql.delete(table);
+			for (const entity of ENTITIES) writer.changed.add(entity);
+		});
+		await this.takeTurn(() => this.connection.exec('VACUUM'));
 	}
 
 	/** Gives the function that stops listening. */

@@ -1,0 +1,9 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/shell/tab-bar';
+
+export default function TabsLayout() {
+	return (
+		<Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />
+	);
+}

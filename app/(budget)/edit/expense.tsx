@@ -1,0 +1,1 @@
+export { ExpenseSheet as default } from '@/components/expense/expense-sheet';

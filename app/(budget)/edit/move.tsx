@@ -1,0 +1,1 @@
+export { MoveSheet as default } from '@/components/adjust/move-sheet';

@@ -1,0 +1,1 @@
+export { SalarySheet as default } from '@/components/plan/salary-sheet';

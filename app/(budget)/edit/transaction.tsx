@@ -1,0 +1,1 @@
+export { TransactionSheet as default } from '@/components/transactions/transaction-sheet';

@@ -1,0 +1,1 @@
+export { PasteSheet as default } from '@/components/paste/paste-sheet';

@@ -1,0 +1,3 @@
+export function MakeGoalButton(_: { expenseId: string }) {
+	return null;
+}

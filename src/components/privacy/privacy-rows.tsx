@@ -1,0 +1,3 @@
+export function PrivacyRows() {
+	return null;
+}

@@ -1,0 +1,25 @@
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
+
+import { colourVariables, PALETTES } from '@/theme/palette';
+
+import type { SurfaceProps } from './surface';
+
+/** On the document itself, because dialogs render outside the app's root. */
+export function Surface({ scheme, locale, children }: SurfaceProps) {
+	useLayoutEffect(() => {
+		const root = document.documentElement;
+		for (const [name, colour] of Object.entries(colourVariables(scheme)))
+			root.style.setProperty(name, colour);
+		root.style.colorScheme = scheme;
+		root.style.backgroundColor = PALETTES[scheme].band;
+		root.lang = locale.language;
+		root.dir = locale.isRtl ? 'rtl' : 'ltr';
+		document.title = locale.t('common.appName');
+	}, [scheme, locale]);
+	return (
+		<View className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
+			{children}
+		</View>
+	);
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Pressable, View } from 'react-native';
+
+import { SyncBanner } from '@/components/account/sync-banner';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useLocale } from '@/hooks/use-locale';
+import { haptics } from '@/services/haptics';
+
+const TABS = [
+	{ route: 'index', label: 'plan', icon: 'wallet' },
+	{ route: 'transactions', label: 'transactions', icon: 'receipt' },
+	{ route: 'charts', label: 'charts', icon: 'bar-chart' },
+	{ route: 'goals', label: 'goals', icon: 'flag' },
+] as const;
+
+const SLOT = 'min-h-14 grow basis-auto items-center justify-end pb-1.5 active:opacity-60';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+	const { t } = useLocale();
+	const tabs = TABS.map(({ route, label, icon }) => {
+		const current = state.routes[state.index]?.name === route;
+		const tone = current ? 'ink' : 'soft';
+		return (
+			<Pressable
+				key={route}
+				role="link"
+				aria-current={current ? 'page' : undefined}
+				accessibilityState={{ selected: current }}
+				onPress={() => {
+					haptics.select();
+					navigation.navigate(route);
+				}}
+				className={SLOT}
+			>
+				<Icon name={current ? icon : `${icon}-outline`} tone={tone} size={23} />
+				<Text
+					size="tiny"
+					weight="medium"
+					tone={tone}
+					maxFontSizeMultiplier={1.15}
+					numberOfLines={1}
+				>
+					{t(`common.tabs.${label}`)}
+				</Text>
+			</Pressable>
+		);
+	});
+	return (
+		<>
+			<SyncBanner />
+			<View
+				role="navigation"
+				className="flex-row border-t border-line bg-page"
+				style={{ paddingBottom: insets.bottom }}
+			>
+				<View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>
+				<Pressable
+					role="button"
+					aria-label={t('common.pasteTransaction')}
+					onPress={() => router.navigate('/paste')}
+					className="-mt-4 w-16 items-center justify-end pb-1.5 active:opacity-60"
+				>
+					<View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-brand">
+						<Icon name="clipboard-outline" tone="page" size={24} />
+					</View>
+					<Text size="tiny" weight="semibold" tone="brand" maxFontSizeMultiplier={1.15}>
+						{t('common.tabs.paste')}
+					</Text>
+				</Pressable>
+				<View className="flex-1 flex-row">{tabs.slice(2)}</View>
+			</View>
+		</>
+	);
+}

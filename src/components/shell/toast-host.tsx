@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { TONE_ICONS } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import type { ToastContent } from '@/store/toast';
+
+/** Clear of the tab bar and of Plan's add button. */
+const LIFT = 136;
+
+function ToastCard({ message, detail, tone = 'good', action }: ToastContent) {
+	return (
+		<View
+			role="status"
+			className="min-h-12 w-11/12 flex-row items-center gap-2.5 rounded-xl border border-edge bg-band px-3.5 py-2 shadow-lg shadow-scrim"
+		>
+			<Icon name={TONE_ICONS[tone]} tone={tone} />
+			<View className="flex-1">
+				<Text size="small" weight="semibold">
+					{message}
+				</Text>
+				{detail !== undefined && (
+					<Text size="small" tone="soft">
+						{detail}
+					</Text>
+				)}
+			</View>
+			{action && (
+				<Button
+					small
+					kind="link"
+					label={action.label}
+					className="max-w-[40%]"
+					onPress={() => {
+						Toast.hide();
+						action.onPress();
+					}}
+				/>
+			)}
+		</View>
+	);
+}
+
+// The library keeps a hidden toast mounted, where a keyboard or screen reader would still reach it.
+const CONFIG: ToastConfig = {
+	notice: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+	const { bottom } = useSafeAreaInsets();
+	return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + LIFT} />;
+}

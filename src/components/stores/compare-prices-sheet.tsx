@@ -1,0 +1,3 @@
+export function ComparePricesSheet(_: { query: string; onClose: () => void }) {
+	return null;
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { haptics } from '@/services/haptics';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+type Props = {
+	label: string;
+	icon?: IconName;
+	/** Leave it out for a chip that only acts. */
+	selected?: boolean;
+	role?: 'radio' | 'checkbox' | 'button';
+	onPress: () => void;
+};
+
+export function Chip({
+	label,
+	icon,
+	selected,
+	role = selected === undefined ? 'button' : 'radio',
+	onPress,
+}: Props) {
+	const tone = selected ? 'page' : 'ink';
+	return (
+		<Pressable
+			role={role}
+			aria-checked={role === 'button' ? undefined : selected}
+			onPress={() => {
+				haptics.select();
+				onPress();
+			}}
+			className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl border px-3 active:opacity-60 ${selected ? 'border-brand bg-brand' : 'border-line bg-band'}`}
+		>
+			{icon && <Icon name={icon} size={16} tone={tone} />}
+			<Text size="small" weight="medium" tone={tone} numberOfLines={1} className="shrink">
+				{label}
+			</Text>
+		</Pressable>
+	);
+}
+
+export function ChipRow({ children }: { children: ReactNode }) {
+	return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}
+
+export type Option<Value> = { value: Value; label: string };
+
+/** One of a few options, all in view. */
+export function ChipChoice<Value extends string | number>(props: {
+	label: string;
+	options: readonly Option<Value>[];
+	value: Value;
+	onChange: (value: Value) => void;
+}) {
+	return (
+		<View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-2">
+			{props.options.map(({ value, label }) => (
+				<Chip
+					key={value}
+					label={label}
+					selected={value === props.value}
+					onPress={() => props.onChange(value)}
+				/>
+			))}
+		</View>
+	);
+}

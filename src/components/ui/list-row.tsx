@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+type Props = {
+	title: string;
+	detail?: string;
+	value?: string;
+	icon?: IconName;
+	danger?: boolean;
+	/** With this the row is a button, and shows a chevron unless it has `children`. */
+	onPress?: () => void;
+	/** Goes at the end edge. */
+	children?: ReactNode;
+};
+
+const ROW = 'min-h-14 flex-row items-center gap-3 border-b border-line px-gutter py-2';
+
+export function ListRow({ title, detail, value, icon, danger, onPress, children }: Props) {
+	const content = (
+		<>
+			{icon && <Icon name={icon} tone={danger ? 'over' : 'soft'} />}
+			<View className="flex-1">
+				<Text weight="medium" tone={danger ? 'over' : 'ink'}>
+					{title}
+				</Text>
+				{detail !== undefined && (
+					<Text size="small" tone="soft">
+						{detail}
+					</Text>
+				)}
+			</View>
+			{value !== undefined && (
+				<Text tone="soft" className="max-w-[50%]">
+					{value}
+				</Text>
+			)}
+			{children ?? (onPress && !danger && <Icon name="chevron-forward" size={16} />)}
+		</>
+	);
+	if (!onPress) return <View className={ROW}>{content}</View>;
+	return (
+		<Pressable role="button" onPress={onPress} className={`${ROW} active:bg-band`}>
+			{content}
+		</Pressable>
+	);
+}

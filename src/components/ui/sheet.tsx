@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/hooks/use-editor';
+import { useLocale } from '@/hooks/use-locale';
+
+import { Button } from './button';
+import { Notice } from './notice';
+import { Page } from './screen';
+import { Text } from './text';
+
+type HeaderProps = {
+	title: string;
+	onCancel?: () => void;
+	/** Leave it out where there is nothing to save: Cancel then reads Close. */
+	onSave?: () => void;
+	saveLabel?: string;
+};
+
+export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: HeaderProps) {
+	const { t } = useLocale();
+	return (
+		<View className="min-h-14 flex-row items-center gap-2 border-b border-line px-gutter">
+			<View className="min-w-16 items-start">
+				<Button
+					kind="quiet"
+					label={t(onSave ? 'common.cancel' : 'common.close')}
+					onPress={() => onCancel()}
+				/>
+			</View>
+			<Text
+				role="heading"
+				aria-level={1}
+				weight="semibold"
+				centred
+				numberOfLines={2}
+				className="flex-1"
+			>
+				{title}
+			</Text>
+			<View className="min-w-16 items-end">
+				{onSave && (
+					<Button
+						kind="link"
+						label={saveLabel ?? t('common.save')}
+						onPress={() => onSave()}
+					/>
+				)}
+			</View>
+		</View>
+	);
+}
+
+/** It stands under the header, so it is seen wherever the form is scrolled to. */
+export function SaveFailure() {
+	const { t } = useLocale();
+	return (
+		<View className="px-gutter pt-3">
+			<Notice tone="over" message={t('common.saveFailed')} />
+		</View>
+	);
+}
+
+/** A form's fields. The focused one stays above the keyboard. */
+export function SheetBody({ children }: { children: ReactNode }) {
+	const { bottom } = useSafeAreaInsets();
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={48}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={{ paddingBottom: bottom + 24 }}
+		>
+			<View className="gap-5 p-gutter">{children}</View>
+		</KeyboardAwareScrollView>
+	);
+}
+
+/** An editor's frame. `failed` comes from `useEditor`. */
+export function Sheet({
+	failed,
+	children,
+	...header
+}: HeaderProps & { failed?: boolean; children: ReactNode }) {
+	return (
+		<Page>
+			<SheetHeader {...header} />
+			{failed && <SaveFailure />}
+			<SheetBody>{children}</SheetBody>
+		</Page>
+	);
+}

@@ -1,0 +1,63 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import type { Tone } from '@/theme/palette';
+
+// Tailwind only finds class names that are written out whole.
+const SIZES = {
+	tiny: 'text-tiny',
+	small: 'text-small',
+	body: 'text-body',
+	lead: 'text-lead',
+	title: 'text-title',
+	hero: 'text-hero',
+};
+const WEIGHTS = {
+	regular: 'font-regular',
+	medium: 'font-medium',
+	semibold: 'font-semibold',
+	bold: 'font-bold',
+};
+const TONES: Record<Tone, string> = {
+	ink: 'text-ink',
+	soft: 'text-soft',
+	brand: 'text-brand',
+	good: 'text-good',
+	caution: 'text-caution',
+	over: 'text-over',
+	goal: 'text-goal',
+	page: 'text-page',
+};
+// On phones `left` means the start edge. On web it means left.
+const START = 'text-left web:rtl:text-right';
+
+type Props = TextProps & {
+	size?: keyof typeof SIZES;
+	weight?: keyof typeof WEIGHTS;
+	tone?: Tone;
+	centred?: boolean;
+};
+
+export function Text({
+	size = 'body',
+	weight = 'regular',
+	tone = 'ink',
+	centred,
+	className = '',
+	...rest
+}: Props) {
+	const look = `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : START}`;
+	return <NativeText maxFontSizeMultiplier={2} className={`${look} ${className}`} {...rest} />;
+}
+
+/** The small capitals of bands and field labels. */
+export function Caption({ className = '', ...rest }: Props) {
+	return (
+		<Text
+			size="tiny"
+			weight="medium"
+			tone="soft"
+			className={`uppercase ${className}`}
+			{...rest}
+		/>
+	);
+}

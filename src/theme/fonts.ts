@@ -1,0 +1,6 @@
+export const FONTS = {
+	regular: 'ReadexPro_400Regular',
+	medium: 'ReadexPro_500Medium',
+	semibold: 'ReadexPro_600SemiBold',
+	bold: 'ReadexPro_700Bold',
+} as const;

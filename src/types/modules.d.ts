@@ -1,0 +1,6 @@
+/// <reference types="expo/types" />
+
+declare module '*.sql' {
+	const script: string;
+	export default script;
+}
