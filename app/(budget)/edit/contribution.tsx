@@ -1,0 +1,1 @@
+export { ContributionSheet as default } from '@/components/goals/contribution-sheet';
