@@ -1,3 +1,48 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { openPaywall } from '@/components/paywall/locks';
+import { Chip } from '@/components/ui/chip';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useLocale } from '@/hooks/use-locale';
+import { useSubscription } from '@/hooks/use-subscription';
+
+import { DailyChart } from './daily-chart';
+import { MonthlyChart } from './monthly-chart';
+
 export function ChartsScreen() {
-	return null;
+	const { t } = useLocale();
+	const unlocked = useSubscription()?.allowance.dailyChart;
+	const [wantsDaily, setWantsDaily] = useState(false);
+	const daily = wantsDaily && unlocked === true;
+
+	function showDaily() {
+		setWantsDaily(true);
+		if (unlocked === false) openPaywall('dailyChart');
+	}
+
+	return (
+		<Screen title={t('common.tabs.charts')}>
+			<ScrollBody>
+				<View
+					role="radiogroup"
+					aria-label={t('charts.view')}
+					className="flex-row flex-wrap gap-2 px-gutter py-3"
+				>
+					<Chip
+						label={t('charts.monthly')}
+						selected={!daily}
+						onPress={() => setWantsDaily(false)}
+					/>
+					<Chip
+						label={t('charts.daily')}
+						icon={unlocked === false ? 'lock-closed-outline' : undefined}
+						selected={daily}
+						onPress={showDaily}
+					/>
+				</View>
+				{daily ? <DailyChart /> : <MonthlyChart />}
+			</ScrollBody>
+		</Screen>
+	);
 }
