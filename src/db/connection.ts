@@ -1,3 +1,5 @@
+import { toStorageError } from './storage-error';
+
 /** What the data layer needs of SQLite. The app uses expo-sqlite; tests use their runtime's own. */
 export type Connection = {
 	/** Runs one statement and gives its rows as arrays. */
@@ -6,6 +8,18 @@ export type Connection = {
 	exec(script: string): Promise<void>;
 	close(): Promise<void>;
 };
+
+/** The same connection, failing only with a `StorageError`. */
+export function withStorageErrors(connection: Connection): Connection {
+	const fail = (failure: unknown): never => {
+		throw toStorageError(failure);
+	};
+	return {
+		query: (statement, params) => connection.query(statement, params).catch(fail),
+		exec: (script) => connection.exec(script).catch(fail),
+		close: () => connection.close().catch(fail),
+	};
+}
 
 export async function inTransaction<T>(connection: Connection, work: () => Promise<T>): Promise<T> {
 	await connection.exec('BEGIN IMMEDIATE');

@@ -2,14 +2,39 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import { ENTITIES, type Entity } from '@/domain/records';
 
-import { inTransaction, type Connection } from './connection';
+import { inTransaction, withStorageErrors, type Connection } from './connection';
 import { migrate } from './migrate';
 import type { Sql } from './rows';
-import { pendingOps, syncState, TABLES } from './schema';
+import { withoutValues } from './storage-error';
 import { Writer } from './writer';
 
 type Environment = { now: () => Date; newId: () => string };
 type CommitListener = (changed: ReadonlySet<Entity>) => void;
+
+// A commit is the removal of the journal. EXTRA waits until that too has reached the disk, and on
+// iOS only `fullfsync` empties the disk's own cache. `secure_delete` zeroes what is removed.
+const SAFETY_SETTINGS = `
+	PRAGMA synchronous = EXTRA;
+	PRAGMA fullfsync = ON;
+	PRAGMA secure_delete = ON;
+	PRAGMA cell_size_check = ON;
+`;
+
+async function tableNames(connection: Connection): Promise<string[]> {
+	const rows = await connection.query("SELECT name FROM sqlite_schema WHERE type = 'table'", []);
+	return rows.map(([name]) => String(name));
+}
+
+/**
+ * Finds a broken header, schema or table root and a cut-off file, in a few pages whatever the size
+ * of the ledger. Damage further in fails the first read that meets it.
+ */
+async function checkTableEnds(connection: Connection): Promise<void> {
+	const ends = (await tableNames(connection)).flatMap((table) =>
+		['min', 'max'].map((end) => `(SELECT ${end}(rowid) FROM "${table}")`)
+	);
+	await connection.query(`SELECT ${ends.join(', ')}`, []);
+}
 
 /**
  * Every read and write waits its turn. On one connection a stray statement would otherwise join
@@ -35,16 +60,17 @@ export class Database {
 	}
 
 	static async open(
-		connection: Connection,
+		driver: Connection,
 		migrations: readonly string[],
 		environment: Environment
 	): Promise<Database> {
+		const connection = withStorageErrors(driver);
 		try {
+			await connection.exec(SAFETY_SETTINGS);
 			await migrate(connection, migrations);
-			// A commit reaches the disk before the app says "Saved".
-			await connection.exec('PRAGMA synchronous = FULL');
+			await checkTableEnds(connection);
 		} catch (error) {
-			await connection.close();
+			await connection.close().catch(() => {});
 			throw error;
 		}
 		return new Database(connection, environment);
@@ -64,14 +90,15 @@ export class Database {
 		});
 	}
 
-	/** Empties every table, then rewrites the file so that no free page keeps what was there. */
+	/** Empties every table, zeroing its pages, then shrinks the file. */
 	async erase(): Promise<void> {
 		await this.write(async (writer) => {
-			for (const table of [...Object.values(TABLES), pendingOps, syncState])
-				await writer.sql.delete(table);
+			for (const table of await tableNames(this.connection))
+				await this.connection.exec(`DELETE FROM "${table}"`);
 			for (const entity of ENTITIES) writer.changed.add(entity);
 		});
-		await this.takeTurn(() => this.connection.exec('VACUUM'));
+		// This only gives the space back, and needs some to do it.
+		await this.takeTurn(() => this.connection.exec('VACUUM')).catch(() => {});
 	}
 
 	/** Gives the function that stops listening. */
@@ -85,7 +112,9 @@ export class Database {
 	}
 
 	private takeTurn<T>(work: () => Promise<T>): Promise<T> {
-		const result = this.turn.then(work);
+		const result = this.turn.then(work).catch((error: unknown) => {
+			throw withoutValues(error);
+		});
 		this.turn = result.catch(() => {});
 		return result;
 	}

@@ -1,9 +1,14 @@
-import { openDatabaseAsync, type SQLiteBindParams } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindParams } from 'expo-sqlite';
 
 import type { Connection } from './connection';
 
+const FILE = 'budget.db';
+
+/** The file must be closed. */
+export const deleteDeviceFile = (): Promise<void> => deleteDatabaseAsync(FILE);
+
 export async function connectToDevice(): Promise<Connection> {
-	const sqlite = await openDatabaseAsync('budget.db');
+	const sqlite = await openDatabaseAsync(FILE);
 	return {
 		async query(text, params) {
 			const statement = await sqlite.prepareAsync(text);
@@ -11,7 +16,8 @@ export async function connectToDevice(): Promise<Connection> {
 				const result = await statement.executeForRawResultAsync(params as SQLiteBindParams);
 				return await result.getAllAsync();
 			} finally {
-				await statement.finalizeAsync();
+				// It fails only after the statement did, and on web would hide the reason.
+				await statement.finalizeAsync().catch(() => {});
 			}
 		},
 		exec: (script) => sqlite.execAsync(script),

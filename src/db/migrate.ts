@@ -1,12 +1,11 @@
 import { inTransaction, type Connection } from './connection';
-
-export class NewerDatabaseError extends Error {}
+import { StorageError } from './storage-error';
 
 /** Applies the scripts that the file has not seen, all or none. `user_version` counts them. */
 export async function migrate(connection: Connection, scripts: readonly string[]): Promise<void> {
 	const [row] = await connection.query('PRAGMA user_version', []);
 	const version = Number(row?.[0]);
-	if (version > scripts.length) throw new NewerDatabaseError();
+	if (version > scripts.length) throw new StorageError('newer');
 	if (version === scripts.length) return;
 	await inTransaction(connection, async () => {
 		for (const script of scripts.slice(version)) await connection.exec(script);

@@ -13,19 +13,39 @@ type DatabaseState = {
 	database: Database | null;
 	/** Null until onboarding is done. */
 	user: User | null;
+	/** Why the app cannot show the budget. */
+	failure: unknown;
 };
 
-export const useDatabase = create<DatabaseState>(() => ({ database: null, user: null }));
+export const useDatabase = create<DatabaseState>(() => ({
+	database: null,
+	user: null,
+	failure: null,
+}));
 
 export async function openDatabase(): Promise<void> {
 	const environment = { now: () => new Date(), newId: randomUUID };
 	const opened = await Database.open(await connectToDevice(), MIGRATION_SCRIPTS, environment);
 	opened.onCommit((changed) => {
-		if (changed.has('user'))
-			void opened.read(readUser).then((user) => useDatabase.setState({ user }));
+		if (changed.has('user')) {
+			opened.read(readUser).then(
+				(user) => useDatabase.setState({ user }),
+				(failure: unknown) => useDatabase.setState({ failure })
+			);
+		}
 		if (changed.size > 0) void queries.invalidateQueries();
 	});
-	useDatabase.setState({ database: opened, user: await opened.read(readUser) });
+	// Before the read, so that a file which fails it can still be closed.
+	useDatabase.setState({ database: opened });
+	useDatabase.setState({ user: await opened.read(readUser) });
+}
+
+/** Forgets all that was read, so that the next opening starts from the file alone. */
+export async function closeDatabase(): Promise<void> {
+	const opened = useDatabase.getState().database;
+	useDatabase.setState({ database: null, user: null, failure: null });
+	queries.clear();
+	await opened?.close().catch(() => {});
 }
 
 /** Screens render only once it is open. */

@@ -1,26 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Toast from 'react-native-toast-message';
 
+import { deleteDeviceFile } from '@/db/device-connection';
 import { removeExports } from '@/services/export-files';
 import { forgetSession } from '@/services/session-store';
 
 import { useClock } from './clock';
-import { database, useDatabase } from './database';
+import { closeDatabase, database, useDatabase } from './database';
 import { usePreferences } from './preferences';
 import { queries } from './queries';
 
-/**
- * Removes the budget and the account from this device, and so returns to onboarding. The language
- * and the theme stay, and nothing is sent. The rows go last: until then a failure leaves the user
- * where they can try again.
- */
-export async function eraseDevice(): Promise<void> {
+/** The rows go last: until then a failure leaves the user where they can try again. */
+async function eraseAround(eraseRows: () => Promise<void>): Promise<void> {
 	await forgetSession();
 	await removeExports();
 	const kept = usePreferences.persist.getOptions().name;
 	const keys = await AsyncStorage.getAllKeys();
 	await AsyncStorage.multiRemove(keys.filter((key) => key !== kept));
-	await database().erase();
+	await eraseRows();
 
 	useDatabase.setState({ user: null });
 	useClock.setState({ chosenMonth: null });
@@ -28,3 +25,20 @@ export async function eraseDevice(): Promise<void> {
 	// Its Undo would write a deleted row back.
 	Toast.hide();
 }
+
+/**
+ * Removes the budget and the account from this device, and so returns to onboarding. The language
+ * and the theme stay, and nothing is sent.
+ */
+export const eraseDevice = (): Promise<void> => eraseAround(() => database().erase());
+
+/** Leaves the app as it was installed. */
+export async function deleteAllLocalData(): Promise<void> {
+	await eraseDevice();
+	usePreferences.setState(usePreferences.getInitialState());
+	usePreferences.persist.clearStorage();
+}
+
+/** A damaged file cannot be emptied, so it is removed. Only ever on the user's confirmed choice. */
+export const discardDamagedFile = (): Promise<void> =>
+	eraseAround(() => closeDatabase().then(deleteDeviceFile));

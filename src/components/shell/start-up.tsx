@@ -7,8 +7,10 @@ import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { RecoveryScreen } from '@/components/recovery/recovery-screen';
+import { claimStorage, keepStorage, type Obstacle } from '@/services/storage-access';
 import { watchDate } from '@/store/clock';
-import { openDatabase } from '@/store/database';
+import { openDatabase, useDatabase } from '@/store/database';
 import { usePreferences } from '@/store/preferences';
 
 void preventAutoHideAsync();
@@ -21,19 +23,42 @@ const FONT_FILES = {
 	...Ionicons.font,
 };
 
+type Stage = 'starting' | 'open' | Obstacle;
+
+async function start(onStage: (stage: Stage) => void): Promise<void> {
+	// A font that fails to load must not stand between a user and their budget.
+	const look = Promise.allSettled([loadAsync(FONT_FILES), usePreferences.persist.rehydrate()]);
+	const show = async (stage: Stage) => {
+		await look;
+		onStage(stage);
+		hide();
+	};
+	try {
+		await claimStorage((obstacle) => void show(obstacle));
+		await openDatabase();
+	} catch (failure) {
+		useDatabase.setState({ failure });
+	}
+	await show('open');
+}
+
 /** Holds the splash screen until the fonts, the preferences and the database are ready. */
 export function StartUp({ children }: { children: ReactNode }) {
-	const [ready, setReady] = useState(false);
+	const [stage, setStage] = useState<Stage>('starting');
+	const failure = useDatabase((state) => state.failure);
+	const hasBudget = useDatabase((state) => state.user !== null);
+
 	useEffect(() => {
-		void Promise.all([
-			loadAsync(FONT_FILES),
-			usePreferences.persist.rehydrate(),
-			openDatabase(),
-		]).then(() => {
-			setReady(true);
-			hide();
-		});
+		void start(setStage);
 		return watchDate();
 	}, []);
-	return ready ? children : null;
+	// Firefox puts the question to the user, so it waits until there is something to keep.
+	useEffect(() => {
+		if (hasBudget) void keepStorage();
+	}, [hasBudget]);
+
+	if (stage === 'starting') return null;
+	if (stage !== 'open') return <RecoveryScreen problem={stage} />;
+	if (failure) throw failure;
+	return children;
 }
