@@ -55,6 +55,8 @@ export class Database {
 				const rows = await connection.query(statement, params);
 				return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
 			},
+			// Drizzle reads `casing` only from its third argument.
+			undefined,
 			{ casing: 'snake_case' }
 		);
 	}
