@@ -1,12 +1,15 @@
-import { Database } from 'bun:sqlite';
+/// <reference types="bun" />
+import { Database, type SQLQueryBindings } from 'bun:sqlite';
 
-export function bunConnection(file = ':memory:') {
+import type { Connection } from '@/db/connection';
+
+export function bunConnection(file = ':memory:'): Connection {
 	const sqlite = new Database(file);
 	return {
 		async query(text, params) {
 			const statement = sqlite.prepare(text);
 			try {
-				return statement.values(...params) ?? [];
+				return statement.values(...(params as SQLQueryBindings[])) ?? [];
 			} finally {
 				statement.finalize();
 			}

@@ -1,11 +1,13 @@
 import Sqlite from 'better-sqlite3';
 
-export function nodeConnection(file = ':memory:') {
+import type { Connection } from '@/db/connection';
+
+export function nodeConnection(file = ':memory:'): Connection {
 	const sqlite = new Sqlite(file);
 	return {
 		async query(text, params) {
 			const statement = sqlite.prepare(text);
-			if (statement.reader) return statement.raw().all(params);
+			if (statement.reader) return statement.raw().all(params) as unknown[][];
 			statement.run(params);
 			return [];
 		},

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 
+import type { Connection } from '@/db/connection';
 import { Database } from '@/db/database';
 
 /** The scripts that the app bundles. Tests run from the project's root. */
@@ -9,6 +10,6 @@ export const migrations = readdirSync('drizzle')
 	.sort()
 	.map((name) => readFileSync(`drizzle/${name}`, 'utf8'));
 
-export function openDatabase(connection, now = () => new Date()) {
+export function openDatabase(connection: Connection, now = () => new Date()) {
 	return Database.open(connection, migrations, { now, newId: randomUUID });
 }
