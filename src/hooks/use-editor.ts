@@ -40,7 +40,7 @@ export function useEditor(dirty: boolean, close: () => void = goBack) {
 		}).then((discard) => discard && navigation.dispatch(data.action));
 	});
 
-	function finish(work: Work): void {
+	function finish(work: Work, leave = close): void {
 		if (phase.current !== 'editing') return;
 		phase.current = 'saving';
 		setFailed(false);
@@ -50,7 +50,7 @@ export function useEditor(dirty: boolean, close: () => void = goBack) {
 				if (outcome === false) return;
 				Keyboard.dismiss();
 				haptics.save();
-				close();
+				leave();
 			},
 			() => {
 				phase.current = 'editing';

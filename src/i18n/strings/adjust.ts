@@ -1,3 +1,40 @@
 import { bilingual } from '../bilingual';
 
-export const adjust = bilingual({}, {});
+export const adjust = bilingual(
+	{
+		title: 'Move budget to {{name}}',
+		move: 'Move',
+		from: 'Take it from',
+		unplanned: 'Unplanned salary',
+		free: '{{amount}} is in no budget',
+		spare: 'Likely has {{amount}} to spare',
+		left: '{{amount}} left, which it may still need',
+		preview: 'After the move',
+		change: '{{name}}: from {{before}} to {{after}}',
+		stillShort: 'It will probably still need about {{amount}} more.',
+		thisMonthOnly: 'This changes {{month}} only. Next month starts from the usual budgets.',
+		none: 'No budget is free to move',
+		noneHint: 'Your salary is all planned and the other expenses need what they have.',
+		editBudget: 'Edit the budget',
+		moved: 'Moved {{amount}} to {{name}}',
+		undone: 'Move undone',
+	},
+	{
+		title: 'نقل ميزانية إلى {{name}}',
+		move: 'نقل',
+		from: 'خذها من',
+		unplanned: 'الراتب خارج الخطة',
+		free: 'مبلغ {{amount}} ليس في أي ميزانية',
+		spare: 'يُتوقع أن يفيض منه {{amount}}',
+		left: 'بقي {{amount}} وقد يحتاجه',
+		preview: 'بعد النقل',
+		change: '{{name}}: من {{before}} إلى {{after}}',
+		stillShort: 'سيحتاج على الأرجح نحو {{amount}} أخرى.',
+		thisMonthOnly: 'يسري هذا على {{month}} فقط. يبدأ الشهر التالي بالميزانيات المعتادة.',
+		none: 'لا ميزانية متاحة للنقل',
+		noneHint: 'راتبك كله ضمن الخطة، والبنود الأخرى تحتاج ما لديها.',
+		editBudget: 'تعديل الميزانية',
+		moved: 'نُقل {{amount}} إلى {{name}}',
+		undone: 'أُلغي النقل',
+	}
+);

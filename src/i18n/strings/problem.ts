@@ -14,7 +14,6 @@ export const problem = bilingual(
 		nameTooLong: 'Use at most 60 characters.',
 		notesTooLong: 'Use at most 500 characters.',
 		badDate: 'Choose a date between 2000 and 2099.',
-		futureDate: 'This date has not come yet.',
 		moreThanAvailable: 'That is more than there is to move.',
 	},
 	{
@@ -29,7 +28,6 @@ export const problem = bilingual(
 		nameTooLong: 'استخدم 60 حرفًا على الأكثر.',
 		notesTooLong: 'استخدم 500 حرف على الأكثر.',
 		badDate: 'اختر تاريخًا بين 2000 و2099.',
-		futureDate: 'هذا التاريخ لم يأتِ بعد.',
 		moreThanAvailable: 'هذا أكثر من المتاح للنقل.',
 	}
 );

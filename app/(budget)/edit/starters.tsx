@@ -1,0 +1,1 @@
+export { StartersSheet as default } from '@/components/plan/starters-sheet';

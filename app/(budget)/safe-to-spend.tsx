@@ -1,0 +1,1 @@
+export { SafeToSpendScreen as default } from '@/components/plan/safe-to-spend-screen';

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EffectPreview } from '@/components/transactions/effect-preview';
+import { Band } from '@/components/ui/band';
+import { Caption } from '@/components/ui/text';
+import { monthOf, type Month } from '@/domain/calendar';
+import type { ReviewEntry } from '@/domain/review';
+import { resolveExpense, transactionForm, type MatchData } from '@/domain/transaction-form';
+import { useLocale } from '@/hooks/use-locale';
+import { useSettings } from '@/hooks/use-settings';
+
+import { BurstRow } from './burst-row';
+
+type Props = {
+	entries: ReviewEntry[];
+	known: MatchData;
+	header: ReactElement;
+	onToggle: (index: number, selected: boolean) => void;
+	onOpen: (index: number) => void;
+};
+
+/** Several messages from one paste, each with its own match, and what they do together. */
+export function BurstList({ entries, known, header, onToggle, onOpen }: Props) {
+	const { t } = useLocale();
+	const amountRule = transactionForm(useSettings().currency).shape.amount;
+	const items = entries.map((entry) => {
+		const expenseId = resolveExpense(entry.values, known);
+		const expenseName = known.expenses.find((expense) => expense.id === expenseId)?.name;
+		return {
+			...entry,
+			expenseId,
+			expenseName,
+			amount: amountRule.safeParse(entry.values.amount).data,
+		};
+	});
+	const chosen = items.filter((item) => item.selected);
+	const effects = new Map<string, { expenseId: string; month: Month; change: number }>();
+	for (const { expenseId, amount, values } of chosen) {
+		if (expenseId === null || amount === undefined) continue;
+		const month = monthOf(values.day);
+		effects.set(month + expenseId, {
+			expenseId,
+			month,
+			change: (effects.get(month + expenseId)?.change ?? 0) + amount,
+		});
+	}
+
+	return (
+		<FlashList
+			data={items}
+			keyboardShouldPersistTaps="handled"
+			maintainVisibleContentPosition={{ disabled: true }}
+			ListHeaderComponent={
+				<>
+					<View className="gap-3 p-gutter">{header}</View>
+					<Band
+						title={t('paste.selected', {
+							chosen: String(chosen.length),
+							total: String(items.length),
+						})}
+					/>
+				</>
+			}
+			renderItem={({ item, index }) => (
+				<BurstRow
+					item={item}
+					onToggle={(selected) => onToggle(index, selected)}
+					onOpen={() => onOpen(index)}
+				/>
+			)}
+			ListFooterComponent={
+				<View className="gap-2 p-gutter pb-16">
+					{effects.size > 0 && <Caption>{t('paste.effects')}</Caption>}
+					{[...effects].map(([key, effect]) => (
+						<EffectPreview key={key} {...effect} />
+					))}
+				</View>
+			}
+		/>
+	);
+}

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import type { ExpenseStatus } from '@/domain/expense-status';
+import type { Minor } from '@/domain/money';
+import type { MonthSummary } from '@/domain/month-summary';
+import { useLocale } from '@/hooks/use-locale';
+
+import { FlagRow } from './flag-row';
+import { leftOrOver, rowTone, statusFlags } from './status-words';
+
+export type MonthProgress = Pick<MonthSummary, 'month' | 'phase' | 'today' | 'daysInMonth'>;
+
+/** `720 / 1,000`, as two texts so that Arabic mirrors them. */
+export function OutOf({
+	actual,
+	planned,
+	size = 'body',
+}: {
+	actual: Minor;
+	planned: Minor;
+	size?: 'small' | 'body' | 'hero';
+}) {
+	const { amount, isRtl } = useLocale();
+	return (
+		<View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+			<Text size={size} weight={size === 'small' ? 'medium' : 'semibold'}>
+				{amount(actual)}
+			</Text>
+			<Text
+				size={size === 'hero' ? 'lead' : 'small'}
+				tone="soft"
+			>{`${isRtl ? '\u200f' : ''}/ ${amount(planned)}`}</Text>
+		</View>
+	);
+}
+
+/** An expense's bar with today's marker, its state in words, and what is left. */
+export function BudgetMeter({
+	row,
+	month,
+	phase,
+	today,
+	daysInMonth,
+}: MonthProgress & { row: ExpenseStatus }) {
+	const locale = useLocale();
+	const share = row.planned > 0 ? row.actual / row.planned : Math.sign(row.actual);
+	return (
+		<>
+			{/* The key stops the bar easing from another row's width when a list reuses it. */}
+			<ProgressBar
+				key={month + row.expense.id}
+				share={share}
+				tone={rowTone(row)}
+				marker={today === null ? undefined : today / daysInMonth}
+			/>
+			<View className="flex-row items-start justify-between gap-2">
+				<FlagRow flags={statusFlags(locale, row, phase === 'past')} />
+				{row.actual !== row.planned && (
+					<Text
+						size="tiny"
+						tone={row.state === 'exceeded' ? 'over' : 'soft'}
+						className="max-w-[50%] shrink-0"
+					>
+						{leftOrOver(locale, row)}
+					</Text>
+				)}
+			</View>
+		</>
+	);
+}

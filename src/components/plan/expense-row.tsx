@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { expenseIcon } from '@/components/expense/expense-icon';
+import { IconDisc } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { ExpenseStatus } from '@/domain/expense-status';
+import { useLocale } from '@/hooks/use-locale';
+
+import { BudgetMeter, OutOf, type MonthProgress } from './budget-meter';
+import { leftOrOver, rowTone, statusFlags } from './status-words';
+
+export function ExpenseRow({ row, ...progress }: MonthProgress & { row: ExpenseStatus }) {
+	const locale = useLocale();
+	const { t, amount, facts } = locale;
+	const label = facts(
+		row.expense.name,
+		t('common.outOf', { actual: amount(row.actual), planned: amount(row.planned) }),
+		...statusFlags(locale, row, progress.phase === 'past').map((flag) => flag.label),
+		leftOrOver(locale, row)
+	);
+	return (
+		<Pressable
+			role="button"
+			aria-label={label}
+			onPress={() =>
+				router.navigate({ pathname: '/expense/[id]', params: { id: row.expense.id } })
+			}
+			className="flex-row items-center gap-3 border-b border-line px-gutter py-2.5 active:bg-band"
+		>
+			<IconDisc name={expenseIcon(row.expense)} tone={rowTone(row)} />
+			<View className="flex-1 gap-1">
+				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+					<Text weight="semibold" numberOfLines={2} className="shrink">
+						{row.expense.name}
+					</Text>
+					<OutOf actual={row.actual} planned={row.planned} />
+				</View>
+				<BudgetMeter row={row} {...progress} />
+			</View>
+		</Pressable>
+	);
+}

@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Band } from '@/components/ui/band';
+import { IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { MonthStepper } from '@/components/ui/month-stepper';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { openMonth } from '@/db/budget-lines';
+import type { ExpenseStatus } from '@/domain/expense-status';
+import { sum } from '@/domain/money';
+import type { MonthSummary } from '@/domain/month-summary';
+import { EXPENSE_TYPES, type ExpenseType } from '@/domain/records';
+import { useLocale } from '@/hooks/use-locale';
+import { useMonth } from '@/hooks/use-month';
+import { useShownMonth } from '@/hooks/use-today';
+import { showMonth } from '@/store/clock';
+import { database } from '@/store/database';
+
+import { AttentionList } from './attention-list';
+import { OutOf } from './budget-meter';
+import { EmptyPlan } from './empty-plan';
+import { ExpenseRow } from './expense-row';
+import { MonthOutcome } from './month-outcome';
+import { MonthTotals } from './month-totals';
+import { UnassignedRow } from './unassigned-row';
+
+type Group = { type: ExpenseType; actual: number; planned: number };
+type Item = Group | ExpenseStatus;
+
+function grouped(rows: ExpenseStatus[]): Item[] {
+	return EXPENSE_TYPES.flatMap((type) => {
+		const own = rows.filter((row) => row.expense.type === type);
+		const totals = {
+			actual: sum(own.map((row) => row.actual)),
+			planned: sum(own.map((row) => row.planned)),
+		};
+		return own.length === 0 ? [] : [{ type, ...totals }, ...own];
+	});
+}
+
+function MonthHeader({ summary }: { summary: MonthSummary }) {
+	const used = summary.rows.length + summary.unassigned.count > 0;
+	return (
+		<>
+			<MonthTotals summary={summary} />
+			{used && summary.phase === 'current' && <AttentionList summary={summary} />}
+			{used && summary.phase === 'past' && <MonthOutcome summary={summary} />}
+		</>
+	);
+}
+
+function MonthList({ summary }: { summary: MonthSummary }) {
+	const { t } = useLocale();
+	const { month, phase, today, daysInMonth } = summary;
+	return (
+		<FlashList
+			data={grouped(summary.rows)}
+			keyExtractor={(item) => ('type' in item ? item.type : item.expense.id)}
+			getItemType={(item) => ('type' in item ? 'band' : 'row')}
+			maintainVisibleContentPosition={{ disabled: true }}
+			renderItem={({ item }) =>
+				'type' in item ? (
+					<Band title={t(`expense.types.${item.type}`)}>
+						<OutOf size="small" actual={item.actual} planned={item.planned} />
+					</Band>
+				) : (
+					<ExpenseRow
+						row={item}
+						month={month}
+						phase={phase}
+						today={today}
+						daysInMonth={daysInMonth}
+					/>
+				)
+			}
+			ListHeaderComponent={<MonthHeader summary={summary} />}
+			ListFooterComponent={
+				// The padding keeps the last row clear of the add button.
+				<View className="pb-24">
+					{summary.unassigned.count > 0 && (
+						<UnassignedRow month={month} {...summary.unassigned} />
+					)}
+					{summary.rows.length === 0 && <EmptyPlan summary={summary} />}
+				</View>
+			}
+		/>
+	);
+}
+
+export function PlanScreen() {
+	const { t } = useLocale();
+	const month = useShownMonth();
+	const summary = useMonth(month);
+
+	const unopened = summary?.opened === false ? summary.month : null;
+	useEffect(() => {
+		// The copies already show. If this write fails, the month's next one stores them.
+		if (unopened)
+			database()
+				.write((writer) => openMonth(writer, unopened))
+				.catch(() => {});
+	}, [unopened]);
+
+	const settings = (
+		<IconButton
+			icon="settings-outline"
+			label={t('settings.title')}
+			onPress={() => router.navigate('/settings')}
+		/>
+	);
+	return (
+		<Screen title={t('common.tabs.plan')} actions={settings}>
+			<MonthStepper month={month} onChange={showMonth} />
+			{summary && <MonthList summary={summary} />}
+			<Pressable
+				role="button"
+				aria-label={t('plan.addExpense')}
+				onPress={() => router.navigate('/edit/expense')}
+				className="absolute bottom-4 end-gutter min-h-12 flex-row items-center gap-1 rounded-full border border-edge bg-page pe-4 ps-3 active:bg-band"
+			>
+				<Icon name="add" tone="brand" size={22} />
+				<Text size="small" weight="semibold" tone="brand" maxFontSizeMultiplier={1.3}>
+					{t('plan.addExpense')}
+				</Text>
+			</Pressable>
+		</Screen>
+	);
+}

@@ -1,0 +1,46 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
+
+import { readMonth } from '@/db/month-records';
+import { DEFAULT_SETTINGS } from '@/db/users';
+import { monthOf, type Day, type Month } from '@/domain/calendar';
+import { summariseMonth, type MonthSummary } from '@/domain/month-summary';
+import { useClock } from '@/store/clock';
+import { useDatabase } from '@/store/database';
+import { queries } from '@/store/queries';
+
+import { readOptions } from './use-read';
+import { useSettings } from './use-settings';
+import { useToday } from './use-today';
+
+export type OpenableMonth = MonthSummary & { opened: boolean };
+
+const monthOptions = (month: Month, today: Day, thresholdPct: number) =>
+	readOptions(['month', month, today, thresholdPct], async (db): Promise<OpenableMonth> => {
+		const records = await readMonth(db, month, monthOf(today));
+		return { ...summariseMonth(records, today, thresholdPct), opened: records.opened };
+	});
+
+/** While another month loads this is still the last one, so read its own `month`. */
+export function useMonth(month: Month): OpenableMonth | undefined {
+	const options = monthOptions(month, useToday(), useSettings().warnThresholdPct);
+	return useQuery({ ...options, subscribed: useIsFocused(), placeholderData: keepPreviousData })
+		.data;
+}
+
+/** Up to date, and shared with `useMonth`, so a screen shown next has nothing left to read. */
+export function fetchMonth(month: Month): Promise<MonthSummary> {
+	const { warnThresholdPct } = useDatabase.getState().user ?? DEFAULT_SETTINGS;
+	return queries.fetchQuery(monthOptions(month, useClock.getState().today, warnThresholdPct));
+}
+
+/** As it stood when the form opened. */
+export function useMonthOnce(month: Month): MonthSummary | undefined {
+	return useQuery({
+		queryKey: [useId()],
+		queryFn: () => fetchMonth(month),
+		staleTime: 'static',
+		gcTime: 0,
+	}).data;
+}
