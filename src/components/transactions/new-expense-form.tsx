@@ -29,7 +29,7 @@ export function NewExpenseForm({
 		resolver: zodResolver(
 			expenseForm(useSettings().currency).pick({ name: true, budget: true, type: true })
 		),
-		defaultValues: { name, budget: '', type: 'recurring' },
+		defaultValues: { name, budget: '', type: 'recurring' as const },
 	});
 	const { control } = form;
 	const saving = useRef(false);
