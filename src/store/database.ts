@@ -37,13 +37,13 @@ export async function openDatabase(): Promise<void> {
 	});
 	// Before the read, so that a file which fails it can still be closed.
 	useDatabase.setState({ database: opened });
-	useDatabase.setState({ user: await opened.read(readUser) });
+	useDatabase.setState({ user: await opened.read(readUser), failure: null });
 }
 
 /** Forgets all that was read, so that the next opening starts from the file alone. */
 export async function closeDatabase(): Promise<void> {
 	const opened = useDatabase.getState().database;
-	useDatabase.setState({ database: null, user: null, failure: null });
+	useDatabase.setState({ database: null, user: null });
 	queries.clear();
 	await opened?.close().catch(() => {});
 }

@@ -32,9 +32,8 @@ async function eraseAround(eraseRows: () => Promise<void>): Promise<void> {
  */
 export const eraseDevice = (): Promise<void> => eraseAround(() => database().erase());
 
-/** Leaves the app as it was installed. */
-export async function deleteAllLocalData(): Promise<void> {
-	await eraseDevice();
+/** After `eraseDevice`, this leaves the app as it was installed. */
+export function forgetPreferences(): void {
 	usePreferences.setState(usePreferences.getInitialState());
 	usePreferences.persist.clearStorage();
 }

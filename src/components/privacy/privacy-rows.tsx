@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 
 import { ListRow } from '@/components/ui/list-row';
-import { pendingOps } from '@/db/schema';
+import { countOps } from '@/db/pending-ops';
 import { readAccount } from '@/db/sync-state';
 import { useLocale } from '@/hooks/use-locale';
+import { signOut } from '@/store/account';
 import { database } from '@/store/database';
-import { deleteAllLocalData } from '@/store/erase';
+import { forgetPreferences } from '@/store/erase';
 
 import { useConfirmedErase } from './use-confirmed-erase';
+
+/** Signing out erases the device. It calls the server only to revoke a session, if there is one. */
+const deleteAllLocalData = () => signOut().then(forgetPreferences);
 
 export function PrivacyRows() {
 	const { t } = useLocale();
@@ -16,7 +20,7 @@ export function PrivacyRows() {
 	const question = () =>
 		database().read(async (db) => {
 			const account = await readAccount(db);
-			const count = await db.$count(pendingOps);
+			const { pending: count } = await countOps(db);
 			const lines = [
 				account
 					? t('privacy.erase.account', { email: account.email })

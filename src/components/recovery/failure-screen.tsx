@@ -1,37 +1,29 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-
+import { useConfirmedErase } from '@/components/privacy/use-confirmed-erase';
 import { StorageError } from '@/db/storage-error';
 import { useLocale } from '@/hooks/use-locale';
-import { restartStorage } from '@/services/storage-access';
-import { closeDatabase } from '@/store/database';
 import { discardDamagedFile } from '@/store/erase';
 
-import { useConfirmedErase } from '@/components/privacy/use-confirmed-erase';
 import { RecoveryScreen } from './recovery-screen';
 
+type Props = { failure: unknown; onRetry: () => void; onDiscarded: () => void };
+
 /** For a failure at opening, in a later read or in a render. It never shows the error's own text. */
-export function FailureScreen({ error, retry }: ErrorBoundaryProps) {
+export function FailureScreen({ failure, onRetry, onDiscarded }: Props) {
 	const { t } = useLocale();
 	const confirmedErase = useConfirmedErase();
-	const problem = error instanceof StorageError ? error.kind : 'crashed';
-
-	async function restart() {
-		await closeDatabase();
-		restartStorage(() => void retry());
-	}
+	const problem = failure instanceof StorageError ? failure.kind : 'crashed';
 	const startAgain = () =>
 		confirmedErase(
 			async () => ({
 				title: t('privacy.startAgain.title'),
 				message: t('privacy.startAgain.message'),
 			}),
-			() => discardDamagedFile().then(restart)
+			() => discardDamagedFile().then(onDiscarded)
 		);
-
 	return (
 		<RecoveryScreen
 			problem={problem}
-			onRetry={() => void restart()}
+			onRetry={onRetry}
 			onStartAgain={problem === 'damaged' ? startAgain : undefined}
 		/>
 	);

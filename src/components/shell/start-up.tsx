@@ -7,10 +7,17 @@ import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { FailureBoundary } from '@/components/recovery/failure-boundary';
+import { FailureScreen } from '@/components/recovery/failure-screen';
 import { RecoveryScreen } from '@/components/recovery/recovery-screen';
-import { claimStorage, keepStorage, type Obstacle } from '@/services/storage-access';
+import {
+	claimStorage,
+	keepStorage,
+	restartStorage,
+	type Obstacle,
+} from '@/services/storage-access';
 import { watchDate } from '@/store/clock';
-import { openDatabase, useDatabase } from '@/store/database';
+import { closeDatabase, openDatabase, useDatabase } from '@/store/database';
 import { usePreferences } from '@/store/preferences';
 
 void preventAutoHideAsync();
@@ -57,8 +64,13 @@ export function StartUp({ children }: { children: ReactNode }) {
 		if (hasBudget) void keepStorage();
 	}, [hasBudget]);
 
+	function restart() {
+		setStage('starting');
+		void closeDatabase().then(() => restartStorage(() => void start(setStage)));
+	}
+
 	if (stage === 'starting') return null;
 	if (stage !== 'open') return <RecoveryScreen problem={stage} />;
-	if (failure) throw failure;
-	return children;
+	if (failure) return <FailureScreen failure={failure} onRetry={restart} onDiscarded={restart} />;
+	return <FailureBoundary onDiscarded={restart}>{children}</FailureBoundary>;
 }
