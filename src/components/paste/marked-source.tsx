@@ -27,7 +27,9 @@ function pieces({ text, marks }: Reading) {
 
 /** The message with its amount, merchant and date marked. */
 export function MarkedSource({ reading }: { reading: Reading }) {
-	const { t } = useLocale();
+	const { t, isRtl } = useLocale();
+	// A message keeps to the side that its own script starts from.
+	const isArabic = /^\P{L}*[\u0600-\u06ff]/u.test(reading.text);
 	return (
 		<ScrollView
 			nestedScrollEnabled
@@ -37,7 +39,7 @@ export function MarkedSource({ reading }: { reading: Reading }) {
 			className="max-h-40 rounded-xl border border-line"
 			contentContainerClassName="px-3 py-2"
 		>
-			<Text size="small" tone="soft">
+			<Text size="small" tone="soft" align={isArabic === isRtl ? 'start' : 'end'}>
 				{pieces(reading).map(({ text, field }, index) =>
 					field ? (
 						<Text

@@ -73,6 +73,13 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 			t('plan.unplanned', { amount: amount(planGap) }),
 	];
 
+	if (!plan && summary.rows.length + summary.unassigned.count === 0) {
+		return (
+			<View className="px-gutter pb-4">
+				<SalaryOffer summary={summary} />
+			</View>
+		);
+	}
 	return (
 		<View className="gap-2 px-gutter pb-3">
 			{remaining === null ? (

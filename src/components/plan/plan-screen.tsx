@@ -8,7 +8,6 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { MonthStepper } from '@/components/ui/month-stepper';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { openMonth } from '@/db/budget-lines';
 import type { ExpenseStatus } from '@/domain/expense-status';
 import { sum } from '@/domain/money';
@@ -80,7 +79,7 @@ function MonthList({ summary }: { summary: MonthSummary }) {
 			ListHeaderComponent={<MonthHeader summary={summary} />}
 			ListFooterComponent={
 				// The padding keeps the last row clear of the add button.
-				<View className="pb-24">
+				<View className="pb-20">
 					{summary.unassigned.count > 0 && (
 						<UnassignedRow month={month} {...summary.unassigned} />
 					)}
@@ -120,12 +119,9 @@ export function PlanScreen() {
 				role="button"
 				aria-label={t('plan.addExpense')}
 				onPress={() => router.navigate('/edit/expense')}
-				className="absolute bottom-4 end-gutter min-h-12 flex-row items-center gap-1 rounded-full border border-edge bg-page pe-4 ps-3 active:bg-band"
+				className="absolute bottom-3 end-3 h-12 w-12 items-center justify-center rounded-full border border-brand bg-brand-wash active:opacity-60"
 			>
-				<Icon name="add" tone="brand" size={22} />
-				<Text size="small" weight="semibold" tone="brand" maxFontSizeMultiplier={1.3}>
-					{t('plan.addExpense')}
-				</Text>
+				<Icon name="add" tone="brand" size={26} />
 			</Pressable>
 		</Screen>
 	);

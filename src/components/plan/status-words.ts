@@ -6,7 +6,7 @@ import { ceilToUnit } from '@/domain/money';
 import type { MonthSummary } from '@/domain/month-summary';
 import type { Locale } from '@/i18n/locales';
 
-export const STATE_TONES = { ok: 'good', approaching: 'caution', exceeded: 'over' } as const;
+const STATE_TONES = { ok: 'good', approaching: 'caution', exceeded: 'over' } as const;
 const STATE_ICONS = {
 	ok: 'checkmark-circle',
 	approaching: 'warning',
@@ -16,28 +16,26 @@ export const ALARM_ICONS = { ...STATE_ICONS, headingOver: 'trending-up' } as con
 
 export type Flag = { label: string; icon: IconName; tone: 'good' | 'caution' | 'over' | 'soft' };
 
-export const stateFlag = ({ t }: Locale, state: BudgetState): Flag => ({
-	label: t(`plan.state.${state}`),
+/** "On track" is kept for rows where nothing else, such as a forecast, says otherwise. */
+export const stateFlag = ({ t }: Locale, state: BudgetState, onTrack = false): Flag => ({
+	label: t(`plan.state.${state === 'ok' && !onTrack ? 'within' : state}`),
 	icon: STATE_ICONS[state],
 	tone: STATE_TONES[state],
+});
+
+export const paidFlag = ({ t }: Locale): Flag => ({
+	label: t('plan.state.paid'),
+	icon: 'checkmark-done',
+	tone: 'good',
 });
 
 /** The state and the pace, as the spec defines them. A paid bill keeps both, in a quiet tone. */
 export function statusFlags(locale: Locale, row: ExpenseStatus, isOver: boolean): Flag[] {
 	const { t } = locale;
-	const state = stateFlag(locale, row.state);
 	const headingOver = alarmOf(row) === 'headingOver';
 	const flags: (Flag | false)[] = [
-		row.quiet &&
-			row.actual === row.planned && {
-				label: t('plan.state.paid'),
-				icon: 'checkmark-done',
-				tone: 'good',
-			},
-		// "On track" would contradict a forecast, a pace flag, or a month that has ended.
-		row.state === 'ok' && (isOver || headingOver || row.aheadOfPace)
-			? { ...state, label: t('plan.state.within') }
-			: state,
+		row.quiet && row.actual === row.planned && paidFlag(locale),
+		stateFlag(locale, row.state, !isOver && !headingOver && !row.aheadOfPace),
 		row.aheadOfPace && {
 			label: t('plan.aheadOfPace'),
 			icon: 'speedometer-outline',

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { FlagRow } from '@/components/plan/flag-row';
-import { stateFlag } from '@/components/plan/status-words';
+import { paidFlag, stateFlag } from '@/components/plan/status-words';
 import { Change } from '@/components/ui/change';
 import { budgetState } from '@/domain/budget';
 import type { Month } from '@/domain/calendar';
@@ -28,9 +28,7 @@ export function EffectPreview({
 	const after = row.actual + change;
 	const state = stateFlag(locale, budgetState(after, row.planned, summary.thresholdPct));
 	const settles = after === row.planned && after > 0 && (row.bill !== null || row.actual === 0);
-	const flag = settles
-		? ({ label: t('plan.state.paid'), icon: 'checkmark-done', tone: 'good' } as const)
-		: state;
+	const flag = settles ? paidFlag(locale) : state;
 	const suffix = facts(
 		t('transactions.ofPlanned', { planned: amount(row.planned) }),
 		summary.phase !== 'current' && locale.month(month)

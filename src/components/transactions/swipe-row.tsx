@@ -55,6 +55,7 @@ export function SwipeRow({ label, onPress, actions, children }: Props) {
 		// The library lays itself out for the system's direction, which may not be the app's.
 		<View {...directed(I18nManager.isRTL)}>
 			<Swipeable
+				key={String(isRtl)}
 				ref={swipeable}
 				{...(isRtl
 					? { renderLeftActions: renderActions }

@@ -28,12 +28,13 @@ const TONES: Record<Tone, string> = {
 	page: 'text-page',
 };
 // On phones `left` means the start edge. On web it means left.
-const START = 'text-left web:rtl:text-right';
+const SIDES = { start: 'text-left web:rtl:text-right', end: 'text-right web:rtl:text-left' };
 
 type Props = TextProps & {
 	size?: keyof typeof SIZES;
 	weight?: keyof typeof WEIGHTS;
 	tone?: Tone;
+	align?: keyof typeof SIDES;
 	centred?: boolean;
 };
 
@@ -41,11 +42,12 @@ export function Text({
 	size = 'body',
 	weight = 'regular',
 	tone = 'ink',
+	align = 'start',
 	centred,
 	className = '',
 	...rest
 }: Props) {
-	const look = `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : START}`;
+	const look = `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : SIDES[align]}`;
 	return <NativeText maxFontSizeMultiplier={2} className={`${look} ${className}`} {...rest} />;
 }
 
