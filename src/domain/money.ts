@@ -57,7 +57,8 @@ export function readAmount(typed: string, currency?: Currency): AmountReading {
 	let text = toLatinDigits(tidyLine(typed)).replaceAll('،', ',');
 	if (text === '') return { problem: 'empty' };
 	if (currency) {
-		text = text.replace(new RegExp(`${currency}|${OWN_SIGNS[currency] ?? currency}`, 'i'), '');
+		const sign = `(?:${currency}|${OWN_SIGNS[currency] ?? currency})`;
+		text = text.replace(new RegExp(`^([-−–+]?) ?${sign}|${sign}$`, 'i'), '$1');
 	}
 	const negative = /^\s*[-−–]/.test(text);
 	text = text

@@ -1,6 +1,7 @@
 const FOREIGN_DIGIT = /[٠-٩۰-۹०-९０-９]/g;
 const ZERO_OF_EACH_SYSTEM = [0xff10, 0x966, 0x6f0, 0x660];
-const INVISIBLE = /\p{Cf}/gu;
+/** A zero-width joiner before an emoji holds it together, so it is captured to be kept. */
+const INVISIBLE = /(\u200d\p{So})|\p{Cf}/gu;
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
 const MARKS = /[\p{Mn}ـ]/gu;
 const LETTER_VARIANTS: Record<string, string> = { ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ٱ: 'ا' };
@@ -15,12 +16,7 @@ export function toLatinDigits(text: string): string {
 
 /** One line of a user's text as it is stored: no direction marks, controls or doubled spaces. */
 export function tidyLine(text: string): string {
-	return text
-		// The zero-width joiner holds emoji together.
-		.replace(INVISIBLE, (mark) => (mark === '\u200d' ? mark : ''))
-		.replace(UNPRINTABLE, ' ')
-		.replace(/\s+/g, ' ')
-		.trim();
+	return text.replace(INVISIBLE, '$1').replace(UNPRINTABLE, ' ').replace(/\s+/g, ' ').trim();
 }
 
 /** Like `tidyLine`, keeping the line breaks. */
@@ -32,10 +28,12 @@ export function tidyParagraphs(text: string): string {
 		.trim();
 }
 
-/** For comparing and searching: ignores case, accents, hamza spellings and the digit system. */
+/** For comparing and searching: ignores case, accents, hamza, curly quotes and digit systems. */
 export function foldText(text: string): string {
 	return toLatinDigits(tidyLine(text.normalize('NFKD')))
 		.replace(MARKS, '')
 		.replace(/[ةىیکٱ]/g, (letter) => LETTER_VARIANTS[letter] ?? letter)
+		.replace(/[‘’]/g, "'")
+		.replace(/[“”]/g, '"')
 		.toLowerCase();
 }
