@@ -112,6 +112,15 @@ export async function syncNow(): Promise<void> {
 	await link?.engine.sync();
 }
 
+/** For work that needs the account's latest rows: fails unless a sync goes through. */
+export async function catchUp(): Promise<void> {
+	await link?.engine.sync();
+	const { problem } = useAccountState.getState();
+	if (!link || problem === 'expired') throw new ApiFailure('unauthorized');
+	if (problem === 'offline') throw new ApiFailure('offline');
+	if (problem === 'failed') throw new Error('The last changes could not be saved.');
+}
+
 export async function keepAsGuest(): Promise<void> {
 	await database().write(becomeGuest);
 	await forgetSession();
@@ -133,14 +142,9 @@ export function signOut(): Promise<void> {
 
 export async function deleteAccount(localData: 'keep' | 'erase'): Promise<void> {
 	if (!link) throw new ApiFailure('unauthorized');
-	const { api, engine } = link;
-	if (localData === 'keep') {
-		// What other devices added would otherwise be lost with the account.
-		await engine.sync();
-		const { problem } = useAccountState.getState();
-		if (problem === 'offline') throw new ApiFailure('offline');
-		if (problem === 'failed') throw new Error('The last changes could not be saved.');
-	}
+	const { api } = link;
+	// What other devices added would otherwise be lost with the account.
+	if (localData === 'keep') await catchUp();
 	await api.deleteAccount().catch((error: unknown) => {
 		if (failedWith(error, 'unauthorized')) disconnect(EXPIRED);
 		throw error;
