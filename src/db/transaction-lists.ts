@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Day, Month } from '@/domain/calendar';
 import { merchantKey, sameMerchant } from '@/domain/match/merchant-key';
@@ -18,21 +18,26 @@ export type TransactionFilter = {
 };
 export type PageEnd = Pick<Transaction, 'occurredAt' | 'id'>;
 
-/** Hops along the index from one expense to the next, so it costs nothing per transaction. */
-const MISSING_EXPENSES = sql`(
+/** Null and the ids of missing expenses. It hops along the index from one expense to the next. */
+const UNASSIGNED_IDS = sql`(
 	with recursive used(id) as (
 		select min(expense_id) from transactions where deleted = 0
 		union all
 		select (select min(expense_id) from transactions where deleted = 0 and expense_id > used.id)
 		from used where id is not null
 	)
-	select id from used where id not in (select id from expenses where not deleted)
+	select id from used where id is null or id not in (select id from expenses where not deleted)
 )`;
 
-const isUnassigned = or(
-	isNull(transactions.expenseId),
-	sql`${transactions.expenseId} in ${MISSING_EXPENSES}`
-);
+/** Looks under each unassigned id in turn: for an `or` of them, SQLite reads the whole ledger. */
+const newestUnassigned = (wanted: SQL | undefined, limit: number) => sql`${transactions}.rowid in (
+	select found.rowid from ${UNASSIGNED_IDS} loose cross join transactions found
+	where found.rowid in (
+		select rowid from transactions where expense_id is loose.id and ${wanted}
+		order by occurred_at desc, id desc limit ${limit}
+	)
+)`;
+const NO_LIMIT = -1;
 
 function matching(search: string): SQL | undefined {
 	const words = foldText(search).split(' ').filter(Boolean);
@@ -45,14 +50,19 @@ function matching(search: string): SQL | undefined {
 	return or(byName, sql`abs(${transactions.amount}) between ${least} and ${most}`);
 }
 
-function filtered({ month, expenseId, search = '' }: TransactionFilter): SQL | undefined {
-	return and(
+function filtered(
+	{ month, expenseId, search = '' }: TransactionFilter,
+	also?: SQL,
+	limit = NO_LIMIT
+): SQL | undefined {
+	const wanted = and(
 		isLive(transactions),
 		month === undefined ? undefined : between(transactions.occurredAt, month, `${month}-32`),
-		expenseId === null ? isUnassigned : undefined,
 		typeof expenseId === 'string' ? eq(transactions.expenseId, expenseId) : undefined,
-		matching(search)
+		matching(search),
+		also
 	);
+	return expenseId === null ? newestUnassigned(wanted, limit) : wanted;
 }
 
 /** Newest first. `after` is the last row of the page before. */
@@ -65,7 +75,7 @@ export function readTransactionPage(
 	const older =
 		after &&
 		sql`(${transactions.occurredAt}, ${transactions.id}) < (${after.occurredAt}, ${after.id})`;
-	return selectRows(db, 'transaction', and(filtered(filter), older), {
+	return selectRows(db, 'transaction', filtered(filter, older, limit), {
 		orderBy: [desc(transactions.occurredAt), desc(transactions.id)],
 		limit,
 	});

@@ -57,7 +57,7 @@ test('pages give every matching row once, newest first, even within one second',
 	const all = await budget.list();
 	const order = all.map((row) => row.occurredAt + row.id);
 	expect(order).toHaveLength(320);
-	expect(order).toEqual([...order].sort().reverse());
+	expect(order).toEqual([...order].sort((one, other) => (one < other ? 1 : -1)));
 
 	const isLoose = (row) => row.expenseId === null || row.expenseId === gone;
 	const inDecember = (row) => row.occurredAt.startsWith('2026-12');

@@ -15,7 +15,8 @@ const [english, arabic] = ['en', 'ar'].map((language) =>
 		Object.entries(CATALOGUE).flatMap(([name, feature]) => flatten(feature[language], name))
 	)
 );
-const placeholders = (text) => [...new Set(text.match(/(?<=\{\{)\w+/g))].sort();
+const placeholders = (text) =>
+	[...new Set(text.match(/(?<=\{\{)\w+/g))].sort((one, other) => one.localeCompare(other));
 const visible = (text) => text.replace(/\p{Cf}/gu, '');
 
 test('both languages use the same placeholders', () => {
