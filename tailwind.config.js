@@ -9,6 +9,8 @@ module.exports = {
 	theme: {
 		colors: {
 			transparent: 'transparent',
+			// Tailwind's web reset paints placeholders with this.
+			gray: { 400: 'var(--soft)' },
 			...Object.fromEntries(
 				Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])
 			),

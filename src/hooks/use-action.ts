@@ -4,12 +4,15 @@ import { toast } from '@/store/toast';
 
 import { useLocale } from './use-locale';
 
-/** Runs a write from a button: taps while it runs are ignored, and a failure is shown. */
-export function useAction(): (work: () => Promise<unknown>) => void {
+/**
+ * Runs a write from a button and shows a failure. Taps while it runs are ignored, unless they
+ * `overlap`: where each is a different choice, none may be dropped.
+ */
+export function useAction({ overlap = false } = {}): (work: () => Promise<unknown>) => void {
 	const { t } = useLocale();
 	const running = useRef(false);
 	return (work) => {
-		if (running.current) return;
+		if (running.current && !overlap) return;
 		running.current = true;
 		void work()
 			.catch(() => toast({ tone: 'over', message: t('common.saveFailed') }))

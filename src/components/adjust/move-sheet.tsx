@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
@@ -12,6 +12,7 @@ import { Field } from '@/components/ui/field';
 import { AmountField } from '@/components/ui/form-fields';
 import { Icon } from '@/components/ui/icon';
 import { GoneScreen, Page } from '@/components/ui/screen';
+import { Selectable } from '@/components/ui/selectable';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { moveBudget } from '@/db/budget-lines';
@@ -47,7 +48,7 @@ function SourceRow({
 	const { t, amount } = useLocale();
 	const room = !source.row ? 'free' : source.spare > 0 ? 'spare' : 'left';
 	return (
-		<Pressable
+		<Selectable
 			role="radio"
 			aria-checked={chosen}
 			onPress={onPress}
@@ -64,7 +65,7 @@ function SourceRow({
 					{t(`adjust.${room}`, { amount: amount(source.spare || source.available) })}
 				</Text>
 			</View>
-		</Pressable>
+		</Selectable>
 	);
 }
 

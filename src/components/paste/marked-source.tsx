@@ -35,7 +35,7 @@ export function MarkedSource({ reading }: { reading: Reading }) {
 			nestedScrollEnabled
 			tabIndex={0}
 			role="group"
-			aria-label={t('paste.message')}
+			aria-label={t('paste.marked')}
 			className="max-h-40 rounded-xl border border-line"
 			contentContainerClassName="px-3 py-2"
 		>

@@ -14,7 +14,7 @@ import { database } from '@/store/database';
 
 export function ExpensesScreen() {
 	const { t, facts } = useLocale();
-	const act = useAction();
+	const act = useAction({ overlap: true });
 	const expenses = useRead(['expenses'], readExpenses);
 	const inUse = expenses?.filter((expense) => !expense.archived) ?? [];
 	const archived = expenses?.filter((expense) => expense.archived) ?? [];

@@ -19,7 +19,7 @@ import { toast } from '@/store/toast';
 
 export function RulesScreen() {
 	const { t, facts } = useLocale();
-	const act = useAction();
+	const act = useAction({ overlap: true });
 	const known = useMatchData();
 	const [search, setSearch] = useState('');
 	const [changing, setChanging] = useState<MerchantRule | null>(null);

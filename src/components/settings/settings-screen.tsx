@@ -33,7 +33,7 @@ function BudgetFields() {
 	const locale = useLocale();
 	const { t } = locale;
 	const settings = useSettings();
-	const act = useAction();
+	const act = useAction({ overlap: true });
 	const askToChange = (currency: string) =>
 		confirm({
 			title: t('settings.currencyTitle', { currency: locale.currency(currency) }),

@@ -1,9 +1,13 @@
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { colourVariables, PALETTES } from '@/theme/palette';
 
 import type { SurfaceProps } from './surface';
+
+// Off by default on web, which leaves the tabs behind the current one in the keyboard's path.
+enableScreens();
 
 /** On the document itself, because dialogs render outside the app's root. */
 export function Surface({ scheme, locale, children }: SurfaceProps) {

@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import { SyncBanner } from '@/components/account/sync-banner';
 import { Icon } from '@/components/ui/icon';
+import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
-import { haptics } from '@/services/haptics';
 
 const TABS = [
 	{ route: 'index', label: 'plan', icon: 'wallet' },
@@ -15,7 +15,7 @@ const TABS = [
 	{ route: 'goals', label: 'goals', icon: 'flag' },
 ] as const;
 
-const SLOT = 'min-h-14 grow basis-auto items-center justify-end pb-1.5 active:opacity-60';
+const SLOT = 'min-h-14 shrink grow items-center justify-end pb-1.5 active:opacity-60';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 	const { t } = useLocale();
@@ -23,16 +23,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 		const current = state.routes[state.index]?.name === route;
 		const tone = current ? 'ink' : 'soft';
 		return (
-			<Pressable
+			<Selectable
 				key={route}
 				role="link"
 				aria-current={current ? 'page' : undefined}
 				accessibilityState={{ selected: current }}
-				onPress={() => {
-					haptics.select();
-					navigation.navigate(route);
-				}}
-				className={SLOT}
+				onPress={() => navigation.navigate(route)}
+				className={`${SLOT} ${route === 'transactions' ? 'basis-20' : 'basis-14'}`}
 			>
 				<Icon name={current ? icon : `${icon}-outline`} tone={tone} size={23} />
 				<Text
@@ -41,10 +38,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 					tone={tone}
 					maxFontSizeMultiplier={1.15}
 					numberOfLines={1}
+					adjustsFontSizeToFit
 				>
 					{t(`common.tabs.${label}`)}
 				</Text>
-			</Pressable>
+			</Selectable>
 		);
 	});
 	return (
@@ -60,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 					role="button"
 					aria-label={t('common.pasteTransaction')}
 					onPress={() => router.navigate('/paste')}
-					className="-mt-4 w-16 items-center justify-end pb-1.5 active:opacity-60"
+					className="-mt-4 w-14 items-center justify-end pb-1.5 active:opacity-60"
 				>
 					<View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-brand">
 						<Icon name="clipboard-outline" tone="page" size={24} />

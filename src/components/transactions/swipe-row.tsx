@@ -1,41 +1,77 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { I18nManager, Platform, Pressable, View, type ViewProps } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, WASHES, type IconName, type WashTone } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
 
-export type RowAction = { label: string; icon: IconName; tone: WashTone; run: () => void };
-
-const ACTION_WIDTH = 76;
-
-function directed(isRtl: boolean): ViewProps {
-	const direction = isRtl ? 'rtl' : 'ltr';
-	return Platform.OS === 'web' ? ({ dir: direction } as ViewProps) : { style: { direction } };
-}
-
+type RowAction = { label: string; icon: IconName; tone: WashTone; run: () => void };
 type Props = { label: string; onPress: () => void; actions: RowAction[]; children: ReactNode };
 
-/** A row that slides towards its start edge to show `actions`. Screen readers get them as a menu. */
+const ACTION_WIDTH = 76;
+const SLOP = 12;
+
+/**
+ * A row that slides towards its start edge to show `actions`. Screen readers get them as a menu.
+ * ReanimatedSwipeable will not do: its empty right layer covers the actions that Arabic puts left.
+ */
 export function SwipeRow({ label, onPress, actions, children }: Props) {
-	const { isRtl } = useLocale();
-	const swipeable = useRef<SwipeableMethods>(null);
+	const towardsStart = useLocale().isRtl ? 1 : -1;
+	const width = ACTION_WIDTH * actions.length;
+	// Hidden buttons would still take the keyboard's focus, so they exist only while it is open.
 	const [open, setOpen] = useState(false);
-	const renderActions = () => (
-		<View {...directed(isRtl)}>
-			{/* Hidden buttons would still take the keyboard's focus, so they exist only when open. */}
-			<View className="flex-1 flex-row" style={{ width: ACTION_WIDTH * actions.length }}>
-				{open &&
-					actions.map(({ label: name, icon, tone, run }) => (
+	const slid = useSharedValue(0);
+	const dragged = useSharedValue(false);
+
+	const settle = (target: number) => {
+		'worklet';
+		slid.set(
+			withTiming(target, { duration: 160 }, (finished) => {
+				if (finished && target === 0) scheduleOnRN(setOpen, false);
+			})
+		);
+	};
+	const pan = Gesture.Pan()
+		.activeOffsetX([-SLOP, SLOP])
+		.failOffsetY([-SLOP, SLOP])
+		.onBegin(() => dragged.set(false))
+		.onStart(() => {
+			dragged.set(true);
+			scheduleOnRN(setOpen, true);
+		})
+		.onChange(({ changeX }) =>
+			slid.set(Math.min(width, Math.max(0, slid.get() + changeX * towardsStart)))
+		)
+		.onEnd(({ velocityX }) =>
+			settle(slid.get() + (velocityX * towardsStart) / 10 > width / 2 ? width : 0)
+		);
+	const sliding = useAnimatedStyle(() => ({
+		transform: [{ translateX: slid.get() * towardsStart }],
+	}));
+
+	function press() {
+		// On web the end of a swipe also counts as a press.
+		if (dragged.get()) dragged.set(false);
+		else if (open) settle(0);
+		else onPress();
+	}
+
+	return (
+		<View className="overflow-hidden">
+			{open && (
+				<View className="absolute inset-0 flex-row justify-end">
+					{actions.map(({ label: name, icon, tone, run }) => (
 						<Pressable
 							key={name}
 							role="button"
 							onPress={() => {
-								swipeable.current?.close();
+								settle(0);
 								run();
 							}}
-							className={`flex-1 items-center justify-center active:opacity-60 ${WASHES[tone]}`}
+							className={`w-[76px] items-center justify-center active:opacity-60 ${WASHES[tone]}`}
 						>
 							<Icon name={icon} tone={tone} />
 							<Text
@@ -48,24 +84,10 @@ export function SwipeRow({ label, onPress, actions, children }: Props) {
 							</Text>
 						</Pressable>
 					))}
-			</View>
-		</View>
-	);
-	return (
-		// The library lays itself out for the system's direction, which may not be the app's.
-		<View {...directed(I18nManager.isRTL)}>
-			<Swipeable
-				key={String(isRtl)}
-				ref={swipeable}
-				{...(isRtl
-					? { renderLeftActions: renderActions }
-					: { renderRightActions: renderActions })}
-				overshootLeft={false}
-				overshootRight={false}
-				onSwipeableOpenStartDrag={() => setOpen(true)}
-				onSwipeableClose={() => setOpen(false)}
-			>
-				<View {...directed(isRtl)}>
+				</View>
+			)}
+			<GestureDetector gesture={pan} touchAction="pan-y">
+				<Animated.View style={sliding}>
 					<Pressable
 						role="button"
 						aria-label={label}
@@ -78,14 +100,13 @@ export function SwipeRow({ label, onPress, actions, children }: Props) {
 								.find((action) => action.label === event.nativeEvent.actionName)
 								?.run()
 						}
-						// On web the end of a swipe also counts as a press.
-						onPress={() => open || onPress()}
+						onPress={press}
 						className="min-h-16 flex-row items-center gap-3 border-b border-line bg-page px-gutter py-2 active:bg-band"
 					>
 						{children}
 					</Pressable>
-				</View>
-			</Swipeable>
+				</Animated.View>
+			</GestureDetector>
 		</View>
 	);
 }

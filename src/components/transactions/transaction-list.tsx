@@ -35,7 +35,7 @@ type Props = { filter: TransactionFilter; header?: ReactElement; empty: ReactEle
 export function TransactionList({ filter, header, empty }: Props) {
 	const locale = useLocale();
 	const today = useToday();
-	const act = useAction();
+	const act = useAction({ overlap: true });
 	const transactions = useRecordTransactions();
 	const [reassigning, setReassigning] = useState<Transaction | null>(null);
 	const known = useMatchData();

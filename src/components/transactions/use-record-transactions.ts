@@ -140,7 +140,7 @@ async function record(
 export function useRecordTransactions() {
 	const locale = useLocale();
 	const { t } = locale;
-	const act = useAction();
+	const act = useAction({ overlap: true });
 	const mark = (id: string, deleted: boolean) =>
 		database().write((writer) => setTransactionDeleted(writer, id, deleted));
 	return {

@@ -1,8 +1,7 @@
-import { Pressable, View } from 'react-native';
-
-import { haptics } from '@/services/haptics';
+import { View } from 'react-native';
 
 import { Icon } from './icon';
+import { Selectable } from './selectable';
 import { Text } from './text';
 
 type Props = {
@@ -15,14 +14,11 @@ type Props = {
 
 export function Checkbox({ label, hint, bare, checked, onChange }: Props) {
 	return (
-		<Pressable
+		<Selectable
 			role="checkbox"
 			aria-label={label}
 			aria-checked={checked}
-			onPress={() => {
-				haptics.select();
-				onChange(!checked);
-			}}
+			onPress={() => onChange(!checked)}
 			className={`min-h-11 min-w-11 flex-row items-center gap-3 active:opacity-60 ${bare ? 'justify-center' : ''}`}
 		>
 			<Icon
@@ -40,6 +36,6 @@ export function Checkbox({ label, hint, bare, checked, onChange }: Props) {
 					)}
 				</View>
 			)}
-		</Pressable>
+		</Selectable>
 	);
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-
-import { haptics } from '@/services/haptics';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Selectable } from './selectable';
 import { Text } from './text';
 
 type Props = {
@@ -24,20 +23,17 @@ export function Chip({
 }: Props) {
 	const tone = selected ? 'page' : 'ink';
 	return (
-		<Pressable
+		<Selectable
 			role={role}
 			aria-checked={role === 'button' ? undefined : selected}
-			onPress={() => {
-				haptics.select();
-				onPress();
-			}}
+			onPress={onPress}
 			className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl border px-3 active:opacity-60 ${selected ? 'border-brand bg-brand' : 'border-line bg-band'}`}
 		>
 			{icon && <Icon name={icon} size={16} tone={tone} />}
 			<Text size="small" weight="medium" tone={tone} numberOfLines={1} className="shrink">
 				{label}
 			</Text>
-		</Pressable>
+		</Selectable>
 	);
 }
 

@@ -43,6 +43,7 @@ export function Screen({ title, back, actions, children }: Props) {
 					size="title"
 					weight="bold"
 					numberOfLines={2}
+					maxFontSizeMultiplier={1.4}
 					className="flex-1"
 				>
 					{title}

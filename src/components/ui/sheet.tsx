@@ -35,7 +35,8 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 				aria-level={1}
 				weight="semibold"
 				centred
-				numberOfLines={2}
+				numberOfLines={3}
+				maxFontSizeMultiplier={1.4}
 				className="flex-1"
 			>
 				{title}
@@ -64,7 +65,7 @@ export function SaveFailure() {
 }
 
 /** A form's fields. The focused one stays above the keyboard. */
-export function SheetBody({ children }: { children: ReactNode }) {
+function SheetBody({ children }: { children: ReactNode }) {
 	const { bottom } = useSafeAreaInsets();
 	return (
 		<KeyboardAwareScrollView

@@ -47,7 +47,7 @@ export function Text({
 	className = '',
 	...rest
 }: Props) {
-	const look = `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : SIDES[align]}`;
+	const look = `min-w-0 ${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : SIDES[align]}`;
 	return <NativeText maxFontSizeMultiplier={2} className={`${look} ${className}`} {...rest} />;
 }
 
