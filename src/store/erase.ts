@@ -9,6 +9,7 @@ import { useClock } from './clock';
 import { closeDatabase, database, useDatabase } from './database';
 import { usePreferences } from './preferences';
 import { queries } from './queries';
+import { useTransactionFilter } from './transaction-filter';
 
 /** The rows go last: until then a failure leaves the user where they can try again. */
 async function eraseAround(eraseRows: () => Promise<void>): Promise<void> {
@@ -21,6 +22,7 @@ async function eraseAround(eraseRows: () => Promise<void>): Promise<void> {
 
 	useDatabase.setState({ user: null });
 	useClock.setState({ chosenMonth: null });
+	useTransactionFilter.setState({}, true);
 	queries.clear();
 	// Its Undo would write a deleted row back.
 	Toast.hide();
