@@ -92,7 +92,7 @@ async function spend({ page, t, tap, tab, fill, see, save, dismiss, paste, holdi
 	await fill('transactions.merchant', 'Kiosk');
 	await see('transaction editor', 'transactions.new');
 	await tap('expense.new');
-	await dismiss('new expense from a transaction');
+	await dismiss('new expense from a transaction', 'common.close');
 	await save();
 
 	await paste(MESSAGE);
@@ -143,7 +143,6 @@ async function goalsAndCharts({ page, t, tap, tab, fill, see, save, dismiss, hol
 	await tap('goals.add');
 	await see('goal editor', 'goals.newTitle');
 	await save();
-	await holding(t('expense.topics.fuel')).or(holding(t('expense.topics.groceries'))).click();
 	await see('goal', button(page, t('goals.contribute')));
 	await tap('goals.contribute');
 	await fill('common.amount', '250');
