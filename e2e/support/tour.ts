@@ -6,7 +6,7 @@ import { button, dialog, field, heading, openTab, text } from './steps';
 /** What the tour types and pastes. None of it may turn up outside the database. */
 export const MERCHANT = 'Zanzibar Spices';
 export const SALARY = '12345';
-export const MESSAGE = `Purchase SAR 987.65 at ${MERCHANT}\nAvailable balance: SAR 4,321.09`;
+const MESSAGE = `Purchase SAR 987.65 at ${MERCHANT}\nAvailable balance: SAR 4,321.09`;
 
 function walker(page, visit, language: Language) {
 	const { t } = LOCALES[language];
