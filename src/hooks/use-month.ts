@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId } from 'react';
+import { useEffect, useId } from 'react';
 
 import { readMonth } from '@/db/month-records';
 import { DEFAULT_SETTINGS } from '@/db/users';
-import { monthOf, type Day, type Month } from '@/domain/calendar';
+import { monthOf, shiftMonth, type Day, type Month } from '@/domain/calendar';
 import { summariseMonth, type MonthSummary } from '@/domain/month-summary';
 import { useClock } from '@/store/clock';
 import { useDatabase } from '@/store/database';
@@ -43,4 +43,15 @@ export function useMonthOnce(month: Month): MonthSummary | undefined {
 		staleTime: 'static',
 		gcTime: 0,
 	}).data;
+}
+
+/** Reads the months on either side once the screen is at rest, so that stepping only has to draw. */
+export function useNeighbourMonths(summary: MonthSummary | undefined): void {
+	useEffect(() => {
+		if (!summary) return undefined;
+		const timer = setTimeout(() => {
+			for (const step of [-1, 1]) fetchMonth(shiftMonth(summary.month, step)).catch(() => {});
+		}, 400);
+		return () => clearTimeout(timer);
+	}, [summary]);
 }

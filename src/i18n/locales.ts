@@ -18,31 +18,36 @@ const ARABIC_LETTER = /[\u0600-\u06ff]/;
 /** Keeps a run in its own direction, so a Latin name or a minus sign cannot reorder its line. */
 const isolate = (text: string) => `\u2068${text}\u2069`;
 
-function translator(language: Language) {
-	const isRtl = language === 'ar';
+function directionRules(isRtl: boolean) {
+	return {
+		embed: (value: string) => (isRtl || ARABIC_LETTER.test(value) ? isolate(value) : value),
+		/** A line takes the direction of its first letter, which may belong to a user's own text. */
+		anchor: (line: string) =>
+			line.startsWith('\u2068') ? `${isRtl ? '\u200f' : '\u200e'}${line}` : line,
+	};
+}
+
+function translator(language: Language, { embed, anchor }: ReturnType<typeof directionRules>) {
 	const features = Object.entries(CATALOGUE).map(([name, strings]) => [name, strings[language]]);
 	const i18n = createInstance().use({
 		type: 'postProcessor',
 		name: 'direction',
-		// A line takes the direction of its first letter, which may belong to a user's own text.
-		process: (line: string) =>
-			line.startsWith('\u2068') ? `${isRtl ? '\u200f' : '\u200e'}${line}` : line,
+		process: anchor,
 	});
 	void i18n.init({
 		lng: language,
 		resources: { [language]: { translation: Object.fromEntries(features) } },
 		initAsync: false,
 		postProcess: 'direction',
-		interpolation: {
-			escape: (value) => (isRtl || ARABIC_LETTER.test(value) ? isolate(value) : value),
-		},
+		interpolation: { escape: embed },
 	});
 	return i18n.t;
 }
 
 function createLocale(language: Language) {
-	const t = translator(language);
 	const isRtl = language === 'ar';
+	const { embed, anchor } = directionRules(isRtl);
+	const t = translator(language, { embed, anchor });
 	const date = (when: string, pattern: string) =>
 		format(toDate(when), pattern, { locale: isRtl ? ar : enGB });
 	/** Only a minus sign can move, so only a negative amount is isolated. */
@@ -59,9 +64,12 @@ function createLocale(language: Language) {
 			t('common.money', { amount: amount(minor), currency: currency(code) }),
 		/** Short facts on one line, in reading order whatever their scripts. */
 		facts: (...parts: (string | false | null | undefined)[]) =>
-			parts
-				.filter((part): part is string => Boolean(part))
-				.reduce((first, second) => t('common.pair', { first, second })),
+			anchor(
+				parts
+					.filter((part): part is string => Boolean(part))
+					.map(embed)
+					.join(' · ')
+			),
 		month: (month: Month) => date(month, 'LLLL yyyy'),
 		shortMonth: (month: Month) => date(month, isRtl ? 'LLLL' : 'LLL'),
 		fullDay: (day: Day) => date(day, isRtl ? 'd MMMM yyyy' : 'd MMM yyyy'),

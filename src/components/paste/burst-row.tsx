@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { FlagRow } from '@/components/plan/flag-row';
 import type { Flag } from '@/components/plan/status-words';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { monthOf } from '@/domain/calendar';
 import type { Minor } from '@/domain/money';
@@ -69,7 +70,7 @@ export function BurstRow({
 	];
 	const flags = ignored ? [] : candidates.filter((flag) => flag !== false);
 	return (
-		<View className="flex-row items-center border-b border-line ps-2">
+		<Box className="flex-row items-center border-b border-line ps-2">
 			<Checkbox
 				bare
 				label={t('paste.include', { name: title })}
@@ -82,7 +83,7 @@ export function BurstRow({
 				onPress={onOpen}
 				className="min-h-16 flex-1 flex-row items-center gap-2 py-2 pe-3 ps-1 active:opacity-60"
 			>
-				<View className="flex-1">
+				<Box className="flex-1">
 					<Text weight="medium" tone={selected ? 'ink' : 'soft'} numberOfLines={2}>
 						{title}
 					</Text>
@@ -90,12 +91,12 @@ export function BurstRow({
 						{detail}
 					</Text>
 					<FlagRow flags={flags} />
-				</View>
+				</Box>
 				<Text weight="semibold" tone={selected ? 'ink' : 'soft'}>
 					{shownAmount}
 				</Text>
 				<Icon name="chevron-forward" size={16} />
 			</Pressable>
-		</View>
+		</Box>
 	);
 }

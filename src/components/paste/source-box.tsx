@@ -1,11 +1,11 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { useLocale } from '@/hooks/use-locale';
 
 /** More than this arriving at once was pasted, not typed. */
@@ -40,8 +40,8 @@ export function SourceBox({ text, onText, open, onOpen, error }: Props) {
 
 	if (!open) {
 		return (
-			<View>
-				<View className="-my-2 flex-row flex-wrap justify-between">
+			<Box>
+				<Box className="-my-2 flex-row flex-wrap justify-between">
 					<Button
 						small
 						kind="link"
@@ -50,13 +50,13 @@ export function SourceBox({ text, onText, open, onOpen, error }: Props) {
 						onPress={() => void paste()}
 					/>
 					<Button small kind="quiet" label={t('paste.editText')} onPress={onOpen} />
-				</View>
+				</Box>
 				{nothing}
-			</View>
+			</Box>
 		);
 	}
 	return (
-		<View className="gap-3">
+		<Box className="gap-3">
 			<Button
 				icon="clipboard-outline"
 				label={t('paste.button')}
@@ -78,6 +78,6 @@ export function SourceBox({ text, onText, open, onOpen, error }: Props) {
 					className="h-32"
 				/>
 			</Field>
-		</View>
+		</Box>
 	);
 }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { concerns, type Concern } from '@/domain/attention';
 import { ceilToUnit, floorToUnit } from '@/domain/money';
@@ -82,14 +83,14 @@ function ConcernRow({ concern, summary }: { concern: Concern; summary: MonthSumm
 			className="flex-row items-center gap-2.5 border-b border-line px-gutter py-2.5 active:bg-band"
 		>
 			<Icon name={icon} tone={tone} />
-			<View className="flex-1">
+			<Box className="flex-1">
 				<Text size="small" weight="semibold" tone={tone === 'soft' ? 'ink' : tone}>
 					{message}
 				</Text>
 				<Text size="small" tone="soft">
 					{detail}
 				</Text>
-			</View>
+			</Box>
 			<Text size="small" weight="semibold" tone="brand">
 				{locale.t(`plan.attention.${action}`)}
 			</Text>
@@ -103,9 +104,9 @@ export function AttentionList({ summary }: { summary: MonthSummary }) {
 	const found = concerns(summary);
 	if (found.length === 0) {
 		return (
-			<View className="flex-row items-center gap-2.5 border-t border-line px-gutter py-2.5">
+			<Box className="flex-row items-center gap-2.5 border-t border-line px-gutter py-2.5">
 				<Icon name="checkmark-circle" tone="good" />
-				<View className="flex-1">
+				<Box className="flex-1">
 					<Text size="small" weight="medium">
 						{t('plan.attention.calm')}
 					</Text>
@@ -114,13 +115,13 @@ export function AttentionList({ summary }: { summary: MonthSummary }) {
 							{t('plan.monthEnd', { amount: amount(ceilToUnit(summary.projected)) })}
 						</Text>
 					)}
-				</View>
-			</View>
+				</Box>
+			</Box>
 		);
 	}
 	const hidden = found.length - SHOWN_AT_FIRST;
 	return (
-		<View testID="attention">
+		<Box testID="attention">
 			<Band title={t('plan.attention.title')} />
 			{(all ? found : found.slice(0, SHOWN_AT_FIRST)).map((concern) => (
 				<ConcernRow
@@ -141,6 +142,6 @@ export function AttentionList({ summary }: { summary: MonthSummary }) {
 					onPress={() => setAll(!all)}
 				/>
 			)}
-		</View>
+		</Box>
 	);
 }

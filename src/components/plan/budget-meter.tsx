@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { Box } from '@/components/ui/primitives';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { ExpenseStatus } from '@/domain/expense-status';
@@ -24,7 +23,7 @@ export function OutOf({
 }) {
 	const { amount, isRtl } = useLocale();
 	return (
-		<View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+		<Box className="shrink flex-row flex-wrap items-baseline gap-x-1">
 			<Text size={size} weight={size === 'small' ? 'medium' : 'semibold'}>
 				{amount(actual)}
 			</Text>
@@ -32,7 +31,7 @@ export function OutOf({
 				size={size === 'hero' ? 'lead' : 'small'}
 				tone="soft"
 			>{`${isRtl ? '\u200f' : ''}/ ${amount(planned)}`}</Text>
-		</View>
+		</Box>
 	);
 }
 
@@ -55,7 +54,7 @@ export function BudgetMeter({
 				tone={rowTone(row)}
 				marker={today === null ? undefined : today / daysInMonth}
 			/>
-			<View className="flex-row items-start justify-between gap-2">
+			<Box className="flex-row items-start justify-between gap-2">
 				<FlagRow flags={statusFlags(locale, row, phase === 'past')} />
 				{row.actual !== row.planned && (
 					<Text
@@ -66,7 +65,7 @@ export function BudgetMeter({
 						{leftOrOver(locale, row)}
 					</Text>
 				)}
-			</View>
+			</Box>
 		</>
 	);
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { guessIcon } from '@/domain/match/topics';
 import type { MonthSummary } from '@/domain/month-summary';
@@ -59,11 +59,11 @@ function StarterPicker() {
 export function EmptyPlan({ summary }: { summary: MonthSummary }) {
 	const { t } = useLocale();
 	return (
-		<View className="gap-2.5 border-t border-line p-gutter">
+		<Box className="gap-2.5 border-t border-line p-gutter">
 			<Text size="lead" weight="semibold">
 				{t('plan.empty')}
 			</Text>
 			{summary.idle.length === 0 && <StarterPicker />}
-		</View>
+		</Box>
 	);
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { expenseIcon } from '@/components/expense/expense-icon';
 import { IconDisc } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import type { ExpenseStatus } from '@/domain/expense-status';
 import { useLocale } from '@/hooks/use-locale';
@@ -29,15 +30,15 @@ export function ExpenseRow({ row, ...progress }: MonthProgress & { row: ExpenseS
 			className="flex-row items-center gap-3 border-b border-line px-gutter py-2.5 active:bg-band"
 		>
 			<IconDisc name={expenseIcon(row.expense)} tone={rowTone(row)} />
-			<View className="flex-1 gap-1">
-				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+			<Box className="flex-1 gap-1">
+				<Box className="flex-row flex-wrap items-baseline justify-between gap-x-3">
 					<Text weight="semibold" numberOfLines={2} className="shrink">
 						{row.expense.name}
 					</Text>
 					<OutOf actual={row.actual} planned={row.planned} />
-				</View>
+				</Box>
 				<BudgetMeter row={row} {...progress} />
-			</View>
+			</Box>
 		</Pressable>
 	);
 }

@@ -1,15 +1,14 @@
-import { View } from 'react-native';
-
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 
 import type { Flag } from './status-words';
 
 export function FlagRow({ flags }: { flags: Flag[] }) {
 	return (
-		<View className="shrink flex-row flex-wrap gap-x-2">
+		<Box className="shrink flex-row flex-wrap gap-x-2">
 			{flags.map(({ label, icon, tone }) => (
-				<View key={label} className="max-w-full flex-row items-center gap-1">
+				<Box key={label} className="max-w-full flex-row items-center gap-1">
 					<Icon name={icon} tone={tone} size={13} />
 					<Text
 						size="tiny"
@@ -19,8 +18,8 @@ export function FlagRow({ flags }: { flags: Flag[] }) {
 					>
 						{label}
 					</Text>
-				</View>
+				</Box>
 			))}
-		</View>
+		</Box>
 	);
 }

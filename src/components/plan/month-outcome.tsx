@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import type { MonthSummary } from '@/domain/month-summary';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -16,12 +15,12 @@ export function MonthOutcome({ summary: { planned, actual, rows } }: { summary: 
 				});
 	const expenses = count === 0 ? t('plan.ended.allWithin') : t('plan.ended.exceeded', { count });
 	return (
-		<View className="px-gutter pb-3">
+		<Box className="px-gutter pb-3">
 			<Notice
 				tone={actual > planned ? 'caution' : 'good'}
 				title={t('plan.ended.title')}
 				message={`${total} ${expenses}`}
 			/>
-		</View>
+		</Box>
 	);
 }

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { PlanGapNote } from '@/components/expense/plan-gap-note';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Caption, Text } from '@/components/ui/text';
 import { saveSalary } from '@/db/month-plans';
 import { dayIn, daysToPayday } from '@/domain/calendar';
@@ -20,12 +21,12 @@ const FIGURE = 'min-h-11 grow justify-center';
 
 function Figure({ label, value }: { label: string; value: string }) {
 	return (
-		<View accessible className={FIGURE}>
+		<Box accessible className={FIGURE}>
 			<Text size="small" tone="soft">
 				{label}
 			</Text>
 			<Text weight="semibold">{value}</Text>
-		</View>
+		</Box>
 	);
 }
 
@@ -40,7 +41,7 @@ function SalaryOffer({ summary: { month, earlierSalary } }: { summary: MonthSumm
 			)
 		);
 	return (
-		<View className="gap-2">
+		<Box className="gap-2">
 			{earlierSalary !== null && (
 				<Button
 					label={t('plan.reuseSalary', { amount: amount(earlierSalary) })}
@@ -53,7 +54,7 @@ function SalaryOffer({ summary: { month, earlierSalary } }: { summary: MonthSumm
 				label={t('plan.addSalary')}
 				onPress={editSalary}
 			/>
-		</View>
+		</Box>
 	);
 }
 
@@ -75,18 +76,18 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 
 	if (!plan && summary.rows.length + summary.unassigned.count === 0) {
 		return (
-			<View className="px-gutter pb-4">
+			<Box className="px-gutter pb-4">
 				<SalaryOffer summary={summary} />
-			</View>
+			</Box>
 		);
 	}
 	return (
-		<View className="gap-2 px-gutter pb-3">
+		<Box className="gap-2 px-gutter pb-3">
 			{remaining === null ? (
 				<SalaryOffer summary={summary} />
 			) : (
-				<View className="flex-row flex-wrap items-center justify-between gap-x-3">
-					<View accessible className="shrink">
+				<Box className="flex-row flex-wrap items-center justify-between gap-x-3">
+					<Box accessible className="shrink">
 						<Caption>{facts(t('plan.remaining'), locale.currency(currency))}</Caption>
 						<Text
 							testID="remaining"
@@ -97,7 +98,7 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 						>
 							{amount(remaining)}
 						</Text>
-					</View>
+					</Box>
 					{perDay !== null && (
 						<Pressable
 							role="button"
@@ -108,17 +109,17 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 							<Text size="tiny" tone="soft">
 								{t('plan.safe.title')}
 							</Text>
-							<View className="flex-row items-center justify-between gap-2">
+							<Box className="flex-row items-center justify-between gap-2">
 								<Text size="lead" weight="semibold">
 									{perDay}
 								</Text>
 								<Icon name="chevron-forward" size={14} />
-							</View>
+							</Box>
 						</Pressable>
 					)}
-				</View>
+				</Box>
 			)}
-			<View className="flex-row flex-wrap gap-x-4">
+			<Box className="flex-row flex-wrap gap-x-4">
 				{plan && (
 					<Pressable
 						role="button"
@@ -126,24 +127,24 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 						onPress={editSalary}
 						className={`${FIGURE} active:opacity-60`}
 					>
-						<View className="flex-row items-center gap-1">
+						<Box className="flex-row items-center gap-1">
 							<Text size="small" tone="soft">
 								{t('plan.salary')}
 							</Text>
 							<Icon name="pencil" tone="brand" size={13} />
-						</View>
+						</Box>
 						<Text weight="semibold">{amount(plan.salaryAmount)}</Text>
 					</Pressable>
 				)}
 				<Figure label={t('plan.planned')} value={amount(summary.planned)} />
 				<Figure label={t('plan.actual')} value={amount(summary.actual)} />
-			</View>
+			</Box>
 			{notes.some(Boolean) && (
 				<Text size="small" tone="soft">
 					{facts(...notes)}
 				</Text>
 			)}
 			{planGap !== null && planGap < 0 && <PlanGapNote gap={planGap} />}
-		</View>
+		</Box>
 	);
 }

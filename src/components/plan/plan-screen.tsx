@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { MonthStepper } from '@/components/ui/month-stepper';
+import { Box } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/screen';
 import { openMonth } from '@/db/budget-lines';
 import type { ExpenseStatus } from '@/domain/expense-status';
@@ -14,7 +15,7 @@ import { sum } from '@/domain/money';
 import type { MonthSummary } from '@/domain/month-summary';
 import { EXPENSE_TYPES, type ExpenseType } from '@/domain/records';
 import { useLocale } from '@/hooks/use-locale';
-import { useMonth } from '@/hooks/use-month';
+import { useMonth, useNeighbourMonths } from '@/hooks/use-month';
 import { useShownMonth } from '@/hooks/use-today';
 import { showMonth } from '@/store/clock';
 import { database } from '@/store/database';
@@ -59,6 +60,7 @@ function MonthList({ summary }: { summary: MonthSummary }) {
 		<FlashList
 			data={grouped(summary.rows)}
 			keyExtractor={(item) => ('type' in item ? item.type : item.expense.id)}
+			drawDistance={120}
 			getItemType={(item) => ('type' in item ? 'band' : 'row')}
 			maintainVisibleContentPosition={{ disabled: true }}
 			renderItem={({ item }) =>
@@ -79,12 +81,12 @@ function MonthList({ summary }: { summary: MonthSummary }) {
 			ListHeaderComponent={<MonthHeader summary={summary} />}
 			ListFooterComponent={
 				// The padding keeps the last row clear of the add button.
-				<View className="pb-20">
+				<Box className="pb-20">
 					{summary.unassigned.count > 0 && (
 						<UnassignedRow month={month} {...summary.unassigned} />
 					)}
 					{summary.rows.length === 0 && <EmptyPlan summary={summary} />}
-				</View>
+				</Box>
 			}
 		/>
 	);
@@ -94,6 +96,7 @@ export function PlanScreen() {
 	const { t } = useLocale();
 	const month = useShownMonth();
 	const summary = useMonth(month);
+	useNeighbourMonths(summary);
 
 	const unopened = summary?.opened === false ? summary.month : null;
 	useEffect(() => {

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { ListRow } from '@/components/ui/list-row';
+import { Box } from '@/components/ui/primitives';
 import { GoneScreen, Page, Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { monthOf } from '@/domain/calendar';
@@ -20,11 +19,11 @@ export function SafeToSpendScreen() {
 	if (!plan || !safeToSpend) return <GoneScreen />;
 	const { remaining, unpaidBills, daysLeft, perDay } = safeToSpend;
 	const total = (title: string, value: string) => (
-		<View className="bg-band">
+		<Box className="bg-band">
 			<ListRow title={title}>
 				<Text weight="bold">{value}</Text>
 			</ListRow>
-		</View>
+		</Box>
 	);
 	return (
 		<Screen back title={t('plan.safe.title')}>
@@ -46,7 +45,7 @@ export function SafeToSpendScreen() {
 					)}
 				<ListRow title={t('plan.safe.days')} value={`÷ ${daysLeft}`} />
 				{total(t('plan.safe.title'), money(perDay, currency))}
-				<View className="gap-3 p-gutter">
+				<Box className="gap-3 p-gutter">
 					{projected !== null && (
 						<Text>{t('plan.monthEnd', { amount: amount(ceilToUnit(projected)) })}</Text>
 					)}
@@ -56,7 +55,7 @@ export function SafeToSpendScreen() {
 					<Text size="small" tone="soft">
 						{t('common.disclaimer')}
 					</Text>
-				</View>
+				</Box>
 			</ScrollBody>
 		</Screen>
 	);

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { IconDisc } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import type { Month } from '@/domain/calendar';
 import type { Minor } from '@/domain/money';
@@ -27,12 +28,12 @@ export function UnassignedRow({
 			className="flex-row items-center gap-3 border-b border-line px-gutter py-3 active:bg-band"
 		>
 			<IconDisc name="help-outline" />
-			<View className="flex-1">
+			<Box className="flex-1">
 				<Text weight="semibold">{t('plan.unassigned')}</Text>
 				<Text size="tiny" tone="soft">
 					{detail}
 				</Text>
-			</View>
+			</Box>
 			<Text weight="semibold">{locale.amount(amount)}</Text>
 		</Pressable>
 	);

@@ -1,3 +1,5 @@
+import '@/theme/web.css';
+
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';

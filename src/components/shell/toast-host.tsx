@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -49,7 +49,17 @@ const CONFIG: ToastConfig = {
 	notice: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
 };
 
+// On web the library animates by rendering every frame, just when a saved plan is being drawn.
+const MOTION = { type: 'timing', duration: Platform.OS === 'web' ? 0 : 160 } as const;
+
 export function ToastHost() {
 	const { bottom } = useSafeAreaInsets();
-	return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + LIFT} />;
+	return (
+		<Toast
+			config={CONFIG}
+			animationConfig={MOTION}
+			position="bottom"
+			bottomOffset={bottom + LIFT}
+		/>
+	);
 }

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
-
 import { FlagRow } from '@/components/plan/flag-row';
 import { paidFlag, stateFlag } from '@/components/plan/status-words';
 import { Change } from '@/components/ui/change';
+import { Box } from '@/components/ui/primitives';
 import { budgetState } from '@/domain/budget';
 import type { Month } from '@/domain/calendar';
 import type { Minor } from '@/domain/money';
@@ -34,12 +33,12 @@ export function EffectPreview({
 		summary.phase !== 'current' && locale.month(month)
 	);
 	return (
-		<View
+		<Box
 			testID="effect"
 			className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-band px-3 py-2.5"
 		>
 			<Change name={row.expense.name} before={row.actual} after={after} suffix={suffix} />
 			<FlagRow flags={[flag]} />
-		</View>
+		</Box>
 	);
 }

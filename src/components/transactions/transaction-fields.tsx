@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/checkbox';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { AmountField, DateField, TextField } from '@/components/ui/form-fields';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { monthOf, type Day } from '@/domain/calendar';
 import { dayText } from '@/domain/form-rules';
@@ -95,7 +95,7 @@ export function TransactionFields({
 				autoCorrect={false}
 				autoComplete="off"
 			/>
-			<View className="gap-2.5">
+			<Box className="gap-2.5">
 				<ExpensePicker
 					merchant={merchant}
 					month={month}
@@ -111,8 +111,8 @@ export function TransactionFields({
 				{assigned !== null && change !== 0 && (
 					<EffectPreview expenseId={assigned} month={month} change={change} />
 				)}
-			</View>
-			<View className="gap-2">
+			</Box>
+			<Box className="gap-2">
 				<DateField
 					control={control}
 					name="day"
@@ -146,7 +146,7 @@ export function TransactionFields({
 						)}
 					</ChipRow>
 				)}
-			</View>
+			</Box>
 			<Checkbox
 				label={t('transactions.isRefund')}
 				hint={t('transactions.refundHint')}

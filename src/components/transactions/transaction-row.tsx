@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { expenseIcon } from '@/components/expense/expense-icon';
 import { IconDisc } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import type { Expense, Transaction } from '@/domain/records';
 import { useLocale } from '@/hooks/use-locale';
@@ -54,7 +54,7 @@ export function TransactionRow({ transaction, expense, onReassign, onDelete }: P
 				tone={expense ? 'good' : 'caution'}
 				size={36}
 			/>
-			<View className="flex-1">
+			<Box className="flex-1">
 				<Text
 					weight="medium"
 					tone={transaction.merchant ? 'ink' : 'soft'}
@@ -65,7 +65,7 @@ export function TransactionRow({ transaction, expense, onReassign, onDelete }: P
 				<Text size="small" tone={expense ? 'soft' : 'caution'} numberOfLines={2}>
 					{detail}
 				</Text>
-			</View>
+			</Box>
 			<Text weight="semibold" tone={isRefund ? 'good' : 'ink'}>
 				{amount(transaction.amount)}
 			</Text>

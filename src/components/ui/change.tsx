@@ -1,9 +1,8 @@
-import { View } from 'react-native';
-
 import type { Minor } from '@/domain/money';
 import { useLocale } from '@/hooks/use-locale';
 
 import { Icon } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 
 type Props = { name: string; before: Minor; after: Minor; suffix?: string };
@@ -13,7 +12,7 @@ export function Change({ name, before, after, suffix }: Props) {
 	const { t, amount } = useLocale();
 	const spoken = t('adjust.change', { name, before: amount(before), after: amount(after) });
 	return (
-		<View
+		<Box
 			accessible
 			role="img"
 			aria-label={suffix ? `${spoken} ${suffix}` : spoken}
@@ -26,6 +25,6 @@ export function Change({ name, before, after, suffix }: Props) {
 			<Icon name="arrow-forward" size={14} />
 			<Text weight="semibold">{amount(after)}</Text>
 			{suffix !== undefined && <Text tone="soft">{suffix}</Text>}
-		</View>
+		</Box>
 	);
 }

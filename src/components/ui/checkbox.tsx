@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { Icon } from './icon';
+import { Box } from './primitives';
 import { Selectable } from './selectable';
 import { Text } from './text';
 
@@ -27,14 +26,14 @@ export function Checkbox({ label, hint, bare, checked, onChange }: Props) {
 				size={24}
 			/>
 			{!bare && (
-				<View className="flex-1">
+				<Box className="flex-1">
 					<Text weight="medium">{label}</Text>
 					{hint !== undefined && (
 						<Text size="small" tone="soft">
 							{hint}
 						</Text>
 					)}
-				</View>
+				</Box>
 			)}
 		</Selectable>
 	);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Box } from './primitives';
 import { Selectable } from './selectable';
 import { Text } from './text';
 
@@ -38,7 +38,7 @@ export function Chip({
 }
 
 export function ChipRow({ children }: { children: ReactNode }) {
-	return <View className="flex-row flex-wrap gap-2">{children}</View>;
+	return <Box className="flex-row flex-wrap gap-2">{children}</Box>;
 }
 
 export type Option<Value> = { value: Value; label: string };
@@ -51,7 +51,7 @@ export function ChipChoice<Value extends string | number>(props: {
 	onChange: (value: Value) => void;
 }) {
 	return (
-		<View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-2">
+		<Box role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-2">
 			{props.options.map(({ value, label }) => (
 				<Chip
 					key={value}
@@ -60,6 +60,6 @@ export function ChipChoice<Value extends string | number>(props: {
 					onPress={() => props.onChange(value)}
 				/>
 			))}
-		</View>
+		</Box>
 	);
 }

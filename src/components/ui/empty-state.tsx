@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { IconDisc, type IconName } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 
 type Props = {
@@ -13,7 +13,7 @@ type Props = {
 
 export function EmptyState({ icon, title, message, children }: Props) {
 	return (
-		<View className="items-center gap-3 px-8 py-10">
+		<Box className="items-center gap-3 px-8 py-10">
 			<IconDisc name={icon} tone="brand" size={56} />
 			<Text size="lead" weight="semibold" centred>
 				{title}
@@ -24,6 +24,6 @@ export function EmptyState({ icon, title, message, children }: Props) {
 				</Text>
 			)}
 			{children}
-		</View>
+		</Box>
 	);
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
 import { problem } from '@/i18n/strings/problem';
 
 import { Icon } from './icon';
+import { Box } from './primitives';
 import { Caption, Text } from './text';
 
 export type FieldNotes = {
@@ -30,7 +30,7 @@ export function Field({
 	const alarm = error === undefined ? caution : isProblem(error) ? t(`problem.${error}`) : error;
 	const tone = error === undefined ? 'caution' : 'over';
 	return (
-		<View className="gap-1.5">
+		<Box className="gap-1.5">
 			<Caption>{label}</Caption>
 			{children}
 			{alarm === undefined ? (
@@ -40,7 +40,7 @@ export function Field({
 					</Text>
 				)
 			) : (
-				<View role={error === undefined ? undefined : 'alert'} className="flex-row gap-1.5">
+				<Box role={error === undefined ? undefined : 'alert'} className="flex-row gap-1.5">
 					<Icon
 						name={error === undefined ? 'warning' : 'alert-circle'}
 						tone={tone}
@@ -49,9 +49,9 @@ export function Field({
 					<Text size="small" tone={tone} className="flex-1">
 						{alarm}
 					</Text>
-				</View>
+				</Box>
 			)}
-		</View>
+		</Box>
 	);
 }
 

@@ -1,13 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-
 import { useLocale } from '@/hooks/use-locale';
 import { usePalette } from '@/hooks/use-palette';
 import type { Tone } from '@/theme/palette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { Box, Glyph, type GlyphProps } from './primitives';
 
-const MIRRORED = { transform: [{ scaleX: -1 }] };
+export type IconName = GlyphProps['name'];
 
 /** Decoration: whatever holds it carries the label. Back and forward arrows mirror in Arabic. */
 export function Icon({
@@ -21,8 +18,14 @@ export function Icon({
 }) {
 	const { isRtl } = useLocale();
 	const palette = usePalette();
-	const style = isRtl && /-(back|forward)\b/.test(name) ? MIRRORED : undefined;
-	return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} style={style} />;
+	return (
+		<Glyph
+			name={name}
+			size={size}
+			color={palette[tone]}
+			mirrored={isRtl && /-(back|forward)\b/.test(name)}
+		/>
+	);
 }
 
 export const WASHES = {
@@ -45,11 +48,11 @@ export function IconDisc({
 	size?: number;
 }) {
 	return (
-		<View
+		<Box
 			className={`items-center justify-center rounded-full ${WASHES[tone]}`}
 			style={{ width: size, height: size }}
 		>
 			<Icon name={name} tone={tone} size={size / 2} />
-		</View>
+		</Box>
 	);
 }

@@ -1,11 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
 import { usePalette } from '@/hooks/use-palette';
 
 import { fieldBox, type FieldNotes } from './field';
 import { Icon, type IconName } from './icon';
+import { Box } from './primitives';
 
 export type InputProps = TextInputProps &
 	Omit<FieldNotes, 'hint'> & {
@@ -32,7 +33,7 @@ export function Input({
 	const [focused, setFocused] = useState(false);
 	const type = large ? 'font-semibold text-[28px]' : 'font-regular text-[16px]';
 	return (
-		<View className={fieldBox({ error, caution }, focused)}>
+		<Box className={fieldBox({ error, caution }, focused)}>
 			{icon && <Icon name={icon} size={18} />}
 			<TextInput
 				aria-label={label}
@@ -53,7 +54,7 @@ export function Input({
 				{...rest}
 			/>
 			{suffix}
-		</View>
+		</Box>
 	);
 }
 

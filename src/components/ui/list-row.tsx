@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 
 type Props = {
@@ -22,7 +23,7 @@ export function ListRow({ title, detail, value, icon, danger, onPress, children 
 	const content = (
 		<>
 			{icon && <Icon name={icon} tone={danger ? 'over' : 'soft'} />}
-			<View className="flex-1">
+			<Box className="flex-1">
 				<Text weight="medium" tone={danger ? 'over' : 'ink'}>
 					{title}
 				</Text>
@@ -31,7 +32,7 @@ export function ListRow({ title, detail, value, icon, danger, onPress, children 
 						{detail}
 					</Text>
 				)}
-			</View>
+			</Box>
 			{value !== undefined && (
 				<Text tone="soft" className="max-w-[50%]">
 					{value}
@@ -40,7 +41,7 @@ export function ListRow({ title, detail, value, icon, danger, onPress, children 
 			{children ?? (onPress && !danger && <Icon name="chevron-forward" size={16} />)}
 		</>
 	);
-	if (!onPress) return <View className={ROW}>{content}</View>;
+	if (!onPress) return <Box className={ROW}>{content}</Box>;
 	return (
 		<Pressable role="button" onPress={onPress} className={`${ROW} active:bg-band`}>
 			{content}

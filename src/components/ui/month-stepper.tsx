@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { monthOf, shiftMonth, type Month } from '@/domain/calendar';
 import { useLocale } from '@/hooks/use-locale';
@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/use-today';
 import { haptics } from '@/services/haptics';
 
 import { IconButton } from './button';
+import { Box } from './primitives';
 import { Text } from './text';
 
 export function MonthStepper({
@@ -28,14 +29,14 @@ export function MonthStepper({
 		</Text>
 	);
 	return (
-		<View className="min-h-12 flex-row items-center px-1.5">
+		<Box className="min-h-12 flex-row items-center px-1.5">
 			<IconButton
 				icon="chevron-back"
 				label={t('common.previousMonth')}
 				onPress={() => show(shiftMonth(month, -1))}
 			/>
 			{month === current ? (
-				<View className="flex-1">{name}</View>
+				<Box className="flex-1">{name}</Box>
 			) : (
 				<Pressable
 					role="button"
@@ -53,6 +54,6 @@ export function MonthStepper({
 				label={t('common.nextMonth')}
 				onPress={() => show(shiftMonth(month, 1))}
 			/>
-		</View>
+		</Box>
 	);
 }

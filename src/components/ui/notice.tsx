@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, WASHES, type IconName, type WashTone } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 
 export const TONE_ICONS: Record<WashTone, IconName> = {
@@ -29,12 +29,12 @@ export function Notice({
 	children,
 }: Props) {
 	return (
-		<View
+		<Box
 			role={tone === 'over' ? 'alert' : undefined}
 			className={`flex-row gap-2.5 rounded-xl px-3 py-2.5 ${WASHES[tone]}`}
 		>
 			<Icon name={icon} tone={tone} size={18} />
-			<View className="flex-1">
+			<Box className="flex-1">
 				{title !== undefined && (
 					<Text size="small" weight="semibold" tone={tone === 'soft' ? 'ink' : tone}>
 						{title}
@@ -42,9 +42,9 @@ export function Notice({
 				)}
 				<Text size="small">{message}</Text>
 				{children ? (
-					<View className="-mb-2 flex-row flex-wrap gap-x-5">{children}</View>
+					<Box className="-mb-2 flex-row flex-wrap gap-x-5">{children}</Box>
 				) : null}
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }

@@ -1,8 +1,9 @@
-import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePalette } from '@/hooks/use-palette';
 import type { Tone } from '@/theme/palette';
+
+import { Box, Fill } from './primitives';
 
 const percent = (share: number) =>
 	`${Math.round(Math.min(1, Math.max(0, share)) * 1000) / 10}%` as const;
@@ -20,25 +21,15 @@ export function ProgressBar({
 	const palette = usePalette();
 	const still = useReducedMotion();
 	return (
-		<View aria-hidden className="h-2.5 justify-center">
-			<View className="h-1.5 overflow-hidden rounded-full bg-line">
-				<Animated.View
-					testID="bar-fill"
-					style={{
-						height: '100%',
-						borderRadius: 3,
-						width: percent(share),
-						backgroundColor: palette[tone],
-						transitionProperty: ['width', 'backgroundColor'],
-						transitionDuration: still ? 0 : 500,
-					}}
-				/>
-			</View>
+		<Box aria-hidden className="h-2.5 justify-center">
+			<Box className="h-1.5 overflow-hidden rounded-full bg-line">
+				<Fill width={percent(share)} color={palette[tone]} duration={still ? 0 : 500} />
+			</Box>
 			{marker !== undefined && (
-				<View className="absolute h-full flex-row" style={{ width: percent(marker) }}>
-					<View className="ms-auto w-0.5 rounded-full bg-soft" />
-				</View>
+				<Box className="absolute h-full flex-row" style={{ width: percent(marker) }}>
+					<Box className="ms-auto w-0.5 rounded-full bg-soft" />
+				</Box>
 			)}
-		</View>
+		</Box>
 	);
 }

@@ -1,6 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-
 import type { Tone } from '@/theme/palette';
+
+import { Words, type WordsProps } from './primitives';
 
 // Tailwind only finds class names that are written out whole.
 const SIZES = {
@@ -30,7 +30,7 @@ const TONES: Record<Tone, string> = {
 // On phones `left` means the start edge. On web it means left.
 const SIDES = { start: 'text-left web:rtl:text-right', end: 'text-right web:rtl:text-left' };
 
-type Props = TextProps & {
+type Props = WordsProps & {
 	size?: keyof typeof SIZES;
 	weight?: keyof typeof WEIGHTS;
 	tone?: Tone;
@@ -47,8 +47,8 @@ export function Text({
 	className = '',
 	...rest
 }: Props) {
-	const look = `min-w-0 ${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : SIDES[align]}`;
-	return <NativeText maxFontSizeMultiplier={2} className={`${look} ${className}`} {...rest} />;
+	const look = `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : SIDES[align]}`;
+	return <Words className={`${look} ${className}`} {...rest} />;
 }
 
 /** The small capitals of bands and field labels. */
