@@ -16,9 +16,12 @@ export function ChartsScreen() {
 	const [wantsDaily, setWantsDaily] = useState(false);
 	const daily = wantsDaily && unlocked === true;
 
+	// Until the tier is known, a tap on Daily could neither show the chart nor open the paywall.
+	if (unlocked === undefined) return <Screen title={t('common.tabs.charts')} />;
+
 	function showDaily() {
 		setWantsDaily(true);
-		if (unlocked === false) openPaywall('dailyChart');
+		if (!unlocked) openPaywall('dailyChart');
 	}
 
 	return (
@@ -36,7 +39,7 @@ export function ChartsScreen() {
 					/>
 					<Chip
 						label={t('charts.daily')}
-						icon={unlocked === false ? 'lock-closed-outline' : undefined}
+						icon={unlocked ? undefined : 'lock-closed-outline'}
 						selected={daily}
 						onPress={showDaily}
 					/>
