@@ -33,10 +33,10 @@ function doubleTextSize() {
 	};
 	const sheet = new CSSStyleSheet();
 	for (const [name, [size, line]] of Object.entries(sizes)) {
-		// On phones a screen's title stops at 140%, and the tab bar's labels shrink to fit.
+		// On phones a screen's header stops at 140%, and the tab bar's labels shrink to fit.
 		for (const [selector, scale] of [
 			[':where(:not([role=navigation] *))', 2],
-			['[aria-level="1"]', 1.4],
+			[':is([aria-level="1"], :has(> [aria-level="1"]) [role=button] *)', 1.4],
 		]) {
 			const type = `font-size: ${scale * size}px !important; line-height: ${scale * line}px !important`;
 			sheet.insertRule(`.text-${name}${selector} { ${type} }`);
@@ -83,7 +83,6 @@ for (const [language, locale] of [
 		await tour(
 			page,
 			async (screen) => {
-				await page.screenshot({ path: `/tmp/shots/big/${language}-${screen}.png` });
 				expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
 			},
 			language

@@ -2,4 +2,4 @@
 // `npm ci` in a checkout, where a build would only hold up the tests.
 import { execSync } from 'node:child_process';
 
-if (process.env.npm_command !== 'ci') execSync('bun scripts/build.ts', { stdio: 'inherit' });
+if (process.env.npm_command !== 'ci') execSync('npm run -s build', { stdio: 'inherit' });

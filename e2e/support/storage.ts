@@ -4,8 +4,8 @@ import { readFiles } from './browser-files';
 export async function storedText(page) {
 	const elsewhere = await page.evaluate(async () =>
 		JSON.stringify([
-			{ ...localStorage },
-			{ ...sessionStorage },
+			Object.entries(localStorage),
+			Object.entries(sessionStorage),
 			await indexedDB.databases(),
 			document.cookie,
 			navigation.entries().map((entry) => entry.url),

@@ -29,7 +29,7 @@ export const CURRENCIES = [
 ] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
-export type AmountProblem = 'empty' | 'notNumber' | 'ambiguous' | 'thirdDecimal' | 'tooLarge';
+type AmountProblem = 'empty' | 'notNumber' | 'ambiguous' | 'thirdDecimal' | 'tooLarge';
 export type AmountReading = { minor: Minor } | { problem: AmountProblem };
 
 const LONGEST_AMOUNT_TEXT = 64;

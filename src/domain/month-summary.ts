@@ -23,7 +23,7 @@ export type MonthRecords = {
 	spending: Spending[];
 };
 
-export type SafeToSpend = {
+type SafeToSpend = {
 	perDay: Minor;
 	remaining: Minor;
 	unpaidBills: { expense: Expense; amount: Minor }[];

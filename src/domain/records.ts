@@ -12,7 +12,7 @@ export const MAX_RATE = 10_000;
 
 export const EXPENSE_TYPES = ['recurring', 'unplanned', 'setup', 'one_time', 'loan'] as const;
 export type ExpenseType = (typeof EXPENSE_TYPES)[number];
-export const TIERS = ['free', 'premium', 'investment', 'bundle'] as const;
+const TIERS = ['free', 'premium', 'investment', 'bundle'] as const;
 export type Tier = (typeof TIERS)[number];
 
 /** No NUL and no half of a surrogate pair: databases do not give them back as they were. */

@@ -13,3 +13,7 @@ export function toast(content: ToastContent): void {
 	Toast.show({ type: 'notice', props: content, visibilityTime: needsReading ? 8000 : 3000 });
 	AccessibilityInfo.announceForAccessibility([content.message, content.detail].join('\n'));
 }
+
+export function hideToast(): void {
+	Toast.hide();
+}

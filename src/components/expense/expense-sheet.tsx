@@ -14,7 +14,6 @@ import type { ExpenseStatus } from '@/domain/expense-status';
 import { guessIcon } from '@/domain/match/topics';
 import { formatAmount } from '@/domain/money';
 import { statusOf, type MonthSummary } from '@/domain/month-summary';
-import { EXPENSE_TYPES } from '@/domain/records';
 import { recursByDefault } from '@/domain/recurring';
 import { foldText } from '@/domain/text';
 import { useEditor } from '@/hooks/use-editor';
@@ -27,6 +26,7 @@ import { database } from '@/store/database';
 import { ExpenseActions } from './expense-actions';
 import { expenseIcon } from './expense-icon';
 import { PlanGapNote } from './plan-gap-note';
+import { typeChoice } from './type-choice';
 
 const EARLIER_SHOWN = 6;
 
@@ -131,11 +131,7 @@ function ExpenseForm({ summary, edited }: { summary: MonthSummary; edited?: Expe
 			<SelectField
 				control={control}
 				name="type"
-				label={t('expense.type')}
-				options={EXPENSE_TYPES.map((value) => ({
-					value,
-					label: t(`expense.types.${value}`),
-				}))}
+				{...typeChoice(locale)}
 				onChange={(type) =>
 					form.setValue('recurring', recursByDefault(type), { shouldDirty: true })
 				}

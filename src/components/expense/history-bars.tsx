@@ -55,6 +55,7 @@ export function HistoryBars({ expenseId, month }: { expenseId: string; month: Mo
 						weight="medium"
 						tone={bar.actual > bar.planned ? 'over' : 'ink'}
 						numberOfLines={1}
+						className="max-w-full"
 						maxFontSizeMultiplier={1.2}
 					>
 						{amount(Math.round(bar.actual / 100) * 100)}
@@ -78,6 +79,7 @@ export function HistoryBars({ expenseId, month }: { expenseId: string; month: Mo
 						size="tiny"
 						tone={bar.month === month ? 'ink' : 'soft'}
 						numberOfLines={1}
+						className="max-w-full"
 						maxFontSizeMultiplier={1.2}
 					>
 						{locale.shortMonth(bar.month)}

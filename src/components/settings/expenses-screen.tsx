@@ -35,7 +35,7 @@ export function ExpensesScreen() {
 						key={expense.id}
 						icon={expenseIcon(expense)}
 						title={expense.name}
-						value={t(`expense.types.${expense.type}`)}
+						detail={t(`expense.types.${expense.type}`)}
 						onPress={() =>
 							router.navigate({
 								pathname: '/expense/[id]',

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { TONE_ICONS } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import type { ToastContent } from '@/store/toast';
+import { hideToast, type ToastContent } from '@/store/toast';
 
 /** Clear of the tab bar and of Plan's add button. */
 const LIFT = 136;
@@ -15,7 +15,7 @@ function ToastCard({ message, detail, tone = 'good', action }: ToastContent) {
 	return (
 		<View
 			role="status"
-			className="min-h-12 w-11/12 flex-row items-center gap-2.5 rounded-xl border border-edge bg-band px-3.5 py-2 shadow-lg shadow-scrim"
+			className="min-h-12 w-11/12 flex-row items-center gap-2.5 rounded-xl border border-edge bg-band px-3.5 py-2"
 		>
 			<Icon name={TONE_ICONS[tone]} tone={tone} />
 			<View className="flex-1">
@@ -35,7 +35,7 @@ function ToastCard({ message, detail, tone = 'good', action }: ToastContent) {
 					label={action.label}
 					className="max-w-[40%]"
 					onPress={() => {
-						Toast.hide();
+						hideToast();
 						action.onPress();
 					}}
 				/>

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { typeChoice } from '@/components/expense/type-choice';
 import { Button } from '@/components/ui/button';
 import { AmountField, SelectField, TextField } from '@/components/ui/form-fields';
 import { Notice } from '@/components/ui/notice';
 import { saveExpense } from '@/db/expenses';
 import type { Month } from '@/domain/calendar';
 import { expenseForm } from '@/domain/expense-form';
-import { EXPENSE_TYPES } from '@/domain/records';
 import { recursByDefault } from '@/domain/recurring';
 import { useLocale } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
@@ -24,7 +24,8 @@ export function NewExpenseForm({
 	month: Month;
 	onCreated: (id: string) => void;
 }) {
-	const { t } = useLocale();
+	const locale = useLocale();
+	const { t } = locale;
 	const form = useForm({
 		resolver: zodResolver(
 			expenseForm(useSettings().currency).pick({ name: true, budget: true, type: true })
@@ -66,15 +67,7 @@ export function NewExpenseForm({
 				autoFocus={name !== ''}
 				onSubmitEditing={create}
 			/>
-			<SelectField
-				control={control}
-				name="type"
-				label={t('expense.type')}
-				options={EXPENSE_TYPES.map((value) => ({
-					value,
-					label: t(`expense.types.${value}`),
-				}))}
-			/>
+			<SelectField control={control} name="type" {...typeChoice(locale)} />
 			{failed && <Notice tone="over" message={t('common.saveFailed')} />}
 			<Button label={t('transactions.create')} onPress={create} />
 		</>

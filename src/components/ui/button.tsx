@@ -20,9 +20,10 @@ export function Button({
 	kind = 'primary',
 	icon,
 	small,
+	largestScale = 2,
 	className = '',
 	...rest
-}: Props & { kind?: keyof typeof KINDS; icon?: IconName; small?: boolean }) {
+}: Props & { kind?: keyof typeof KINDS; icon?: IconName; small?: boolean; largestScale?: number }) {
 	const [shape, tone] = KINDS[kind];
 	return (
 		<Pressable
@@ -36,6 +37,7 @@ export function Button({
 				weight={kind === 'quiet' ? 'medium' : 'semibold'}
 				tone={tone}
 				centred
+				maxFontSizeMultiplier={largestScale}
 				className="shrink"
 			>
 				{label}

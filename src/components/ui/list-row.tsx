@@ -23,21 +23,23 @@ export function ListRow({ title, detail, value, icon, danger, onPress, children 
 	const content = (
 		<>
 			{icon && <Icon name={icon} tone={danger ? 'over' : 'soft'} />}
-			<Box className="flex-1">
-				<Text weight="medium" tone={danger ? 'over' : 'ink'}>
-					{title}
-				</Text>
-				{detail !== undefined && (
-					<Text size="small" tone="soft">
-						{detail}
+			<Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+				<Box className="shrink">
+					<Text weight="medium" tone={danger ? 'over' : 'ink'}>
+						{title}
+					</Text>
+					{detail !== undefined && (
+						<Text size="small" tone="soft">
+							{detail}
+						</Text>
+					)}
+				</Box>
+				{value !== undefined && (
+					<Text tone="soft" className="shrink">
+						{value}
 					</Text>
 				)}
 			</Box>
-			{value !== undefined && (
-				<Text tone="soft" className="max-w-[50%]">
-					{value}
-				</Text>
-			)}
 			{children ?? (onPress && !danger && <Icon name="chevron-forward" size={16} />)}
 		</>
 	);

@@ -32,7 +32,7 @@ export function Words({
 
 export function Glyph({ name, size, color, mirrored }: GlyphProps) {
 	const style = {
-		font: `${size}px/1.1 ${Ionicons.getFontFamily()}`,
+		font: `${size}px ${Ionicons.getFontFamily()}`,
 		color,
 		scale: mirrored ? '-1 1' : undefined,
 	};

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/use-editor';
 import { useLocale } from '@/hooks/use-locale';
+import { hideToast } from '@/store/toast';
 
 import { Button } from './button';
 import { Notice } from './notice';
@@ -21,11 +22,14 @@ type HeaderProps = {
 
 export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: HeaderProps) {
 	const { t } = useLocale();
+	// What was said about the last screen would cover this one's fields.
+	useEffect(hideToast, []);
 	return (
 		<View className="min-h-14 flex-row items-center gap-2 border-b border-line px-gutter">
 			<View className="min-w-16 items-start">
 				<Button
 					kind="quiet"
+					largestScale={1.4}
 					label={t(onSave ? 'common.cancel' : 'common.close')}
 					onPress={() => onCancel()}
 				/>
@@ -45,6 +49,7 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 				{onSave && (
 					<Button
 						kind="link"
+						largestScale={1.4}
 						label={saveLabel ?? t('common.save')}
 						onPress={() => onSave()}
 					/>

@@ -143,10 +143,9 @@ describe('properties', () => {
 
 	test('the order of the fields changes nothing', () => {
 		fc.assert(
-			fc.property(
-				message,
-				({ text, expected }) => void expect(read(text)).toMatchObject(expected)
-			),
+			fc.property(message, ({ text, expected }) => {
+				expect(read(text)).toMatchObject(expected);
+			}),
 			SEEDED
 		);
 	});
