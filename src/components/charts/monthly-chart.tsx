@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { readChartMonths } from '@/db/chart-months';
@@ -16,11 +17,14 @@ import { Plot } from './plot';
 
 /** So that a small amount is not mistaken for none. */
 const SHORTEST_BAR = 2;
+/** Arabic month names have no short form, so on a narrower screen the axis numbers them. */
+const WIDTH_FOR_ARABIC_NAMES = 375;
 
 export function MonthlyChart() {
 	const locale = useLocale();
 	const { t } = locale;
 	const palette = usePalette();
+	const numbered = useWindowDimensions().width < WIDTH_FOR_ARABIC_NAMES && locale.isRtl;
 	const current = monthOf(useToday());
 	const months = useRead(['chart', current], (db) =>
 		readChartMonths(db, current, HISTORY_MONTHS, current)
@@ -48,7 +52,9 @@ export function MonthlyChart() {
 			/>
 			<Plot
 				description={t('charts.monthlyDescription')}
-				labels={readings.map(({ title }) => title)}
+				labels={readings.map(({ title, month }) =>
+					numbered ? String(Number(month.slice(5))) : title
+				)}
 				values={readings.flatMap(({ values }) => values.map((value) => value ?? 0))}
 				selected={selected}
 				onSelect={select}
