@@ -9,7 +9,7 @@ import { OWN_ID, RECORDS, type Tier } from '@/domain/records';
 import type { Entitlement } from '@/domain/tiers';
 
 export type Offer = { tier: Tier; monthlyPrice: Minor; currency: Currency };
-export type PurchaseOutcome = 'bought' | 'cancelled' | 'refused';
+type PurchaseOutcome = 'bought' | 'cancelled' | 'refused';
 
 export type SubscriptionService = {
 	getOffers(): Promise<readonly Offer[]>;

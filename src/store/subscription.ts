@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LOCALES } from '@/i18n/locales';
 import { localSubscriptions } from '@/services/subscription';
 
-import { syncNow, useAccountState } from './account';
+import { catchUp } from './account';
 import { database } from './database';
 import { confirm } from './dialog';
 import { chosenLanguage, usePreferences } from './preferences';
@@ -11,11 +11,7 @@ import { chosenLanguage, usePreferences } from './preferences';
 export const subscriptions = localSubscriptions({
 	database,
 	storage: AsyncStorage,
-	async pull() {
-		await syncNow();
-		if (useAccountState.getState().problem)
-			throw new Error('The account could not be reached.');
-	},
+	pull: catchUp,
 	approve({ tier }) {
 		const { t } = LOCALES[chosenLanguage(usePreferences.getState())];
 		return confirm({
