@@ -124,6 +124,23 @@ test.describe('as a guest with a Groceries budget', () => {
 		await expect(page.getByText('up to 100,000 characters')).toBeVisible();
 	});
 
+	test('a long burst comes back to the message that was opened', async ({ page }) => {
+		await paste(
+			page,
+			Array.from(
+				{ length: 200 },
+				(_, index) => `Purchase SAR ${index + 1} at PANDA on 2027-05-02`
+			).join('\n\n')
+		);
+		await text(page, '200 of 200 selected').hover();
+		await page.mouse.wheel(0, 2500);
+		await row(page, 'PANDA · 42').click();
+		await button(page, 'Done').click();
+		await expect(row(page, 'PANDA · 42')).toBeInViewport();
+		await save(page);
+		await expect(row(page, 'Groceries')).toContainText('20,100');
+	});
+
 	test('a burst is reviewed together, and its raw text is stored nowhere', async ({ page }) => {
 		await setSalary(page, '5000');
 		await paste(page, 'Purchase SAR 70 at PANDA on 2027-05-01 09:15');

@@ -203,3 +203,15 @@ test('a deleted account can leave a guest, whom a leftover token does not sign i
 	await expect(page.getByRole('button', { name: /^Sign in/ })).toBeVisible();
 	expect(server.calls).toEqual([]);
 });
+
+test('signing in from Settings ends on Plan, with no screen left beneath it', async ({
+	page,
+	server,
+}) => {
+	await startAsGuest(page);
+	await openSettings(page);
+	await page.getByRole('button', { name: /^Sign in/ }).click();
+	await signIn(page, server, 'returning@example.com');
+	await expect(page.getByRole('heading', { name: 'Plan', exact: true })).toBeVisible();
+	await expect(page.locator('[role=main]')).toHaveCount(1);
+});

@@ -45,6 +45,12 @@ type Step =
 	/** The code is spent by now, so a failed download is retried with the session that it gave. */
 	| { name: 'joining'; session: Session };
 
+/** In one step, the router would put a second Plan over the screen that led here. */
+function goToPlan(): void {
+	if (router.canGoBack()) router.back();
+	router.dismissTo('/');
+}
+
 /** The sign-in form's steps. `?password=1` sets the password of the account that is signed in. */
 export function useAccountSignIn(serverUrl: string, knownEmail: string) {
 	const { t, language } = useLocale();
@@ -57,7 +63,7 @@ export function useAccountSignIn(serverUrl: string, knownEmail: string) {
 		defaultValues: { email: knownEmail, password: '', code: '', newPassword: '' },
 	});
 	const { isDirty } = useFormState({ control: form.control });
-	const editor = useEditor(isDirty, params.back ? goBack : () => router.dismissTo('/'));
+	const editor = useEditor(isDirty, params.back ? goBack : goToPlan);
 
 	/** Each button needs different fields, so they are checked one by one. */
 	function valid(name: FieldName): string | undefined {

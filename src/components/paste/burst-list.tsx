@@ -13,16 +13,20 @@ import { useSettings } from '@/hooks/use-settings';
 
 import { BurstRow } from './burst-row';
 
+const ROWS_IN_VIEW = 7;
+
 type Props = {
 	entries: ReviewEntry[];
 	known: MatchData;
+	/** The list comes back showing this message. */
+	lastOpened: number;
 	header: ReactElement;
 	onToggle: (index: number, selected: boolean) => void;
 	onOpen: (index: number) => void;
 };
 
 /** Several messages from one paste, each with its own match, and what they do together. */
-export function BurstList({ entries, known, header, onToggle, onOpen }: Props) {
+export function BurstList({ entries, known, lastOpened, header, onToggle, onOpen }: Props) {
 	const { t } = useLocale();
 	const amountRule = transactionForm(useSettings().currency).shape.amount;
 	const items = entries.map((entry) => {
@@ -50,6 +54,7 @@ export function BurstList({ entries, known, header, onToggle, onOpen }: Props) {
 	return (
 		<FlashList
 			data={items}
+			initialScrollIndex={lastOpened >= ROWS_IN_VIEW ? lastOpened - 2 : undefined}
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={{ disabled: true }}
 			ListHeaderComponent={

@@ -40,10 +40,12 @@ function PasteFlow({ known }: { known: MatchData }) {
 	const [opened, setOpened] = useState<Opened | null>(null);
 	const [typing, setTyping] = useState(true);
 	const [revised, setRevised] = useState(false);
+	const [lastOpened, setLastOpened] = useState(0);
 
 	function open(all: ReviewEntry[], index: number, byHand = false) {
 		const entry = all[index];
 		if (entry) form.reset(entry.values);
+		setLastOpened(index);
 		setOpened(
 			entry
 				? {
@@ -178,7 +180,8 @@ function PasteFlow({ known }: { known: MatchData }) {
 					continue;
 				}
 				open(entries, index);
-				return form.trigger();
+				await form.trigger();
+				return false;
 			}
 			if (reviewed.length === 0) toast({ tone: 'caution', message: t('paste.noneSelected') });
 			return reviewed.length > 0 && saveReview(reviewed);
@@ -189,6 +192,7 @@ function PasteFlow({ known }: { known: MatchData }) {
 			{editor.failed && <SaveFailure />}
 			<BurstList
 				entries={entries}
+				lastOpened={lastOpened}
 				known={known}
 				header={source}
 				onToggle={(index, selected) => select(entries, index, selected)}

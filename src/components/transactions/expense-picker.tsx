@@ -30,7 +30,8 @@ export function ExpensePicker({ merchant, month, known, value, onChange }: Props
 	const chosen = value === SUGGESTED ? (suggestions[0]?.expenseId ?? null) : value;
 	const reason = suggestions.find((suggestion) => suggestion.expenseId === chosen)?.reason;
 
-	const busiest = (useMonth(month)?.rows ?? [])
+	const summary = useMonth(month);
+	const busiest = (summary?.rows.length ? summary.rows : (summary?.idle ?? []))
 		.filter((row) => !row.expense.archived)
 		.sort(
 			(one, other) =>

@@ -26,8 +26,11 @@ export function ProgressBar({
 				<Fill width={percent(share)} color={palette[tone]} duration={still ? 0 : 500} />
 			</Box>
 			{marker !== undefined && (
-				<Box className="absolute h-full flex-row" style={{ width: percent(marker) }}>
-					<Box className="ms-auto w-0.5 rounded-full bg-soft" />
+				<Box
+					className="absolute h-full flex-row justify-end"
+					style={{ width: percent(marker) }}
+				>
+					<Box className="w-0.5 rounded-full bg-soft" />
 				</Box>
 			)}
 		</Box>
