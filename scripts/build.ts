@@ -14,6 +14,7 @@ const SOURCES = [
 	'app.json',
 	'babel.config.js',
 	'metro.config.js',
+	'scripts/trim-icon-font.js',
 	'package-lock.json',
 	'tailwind.config.js',
 ];
