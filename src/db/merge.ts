@@ -4,6 +4,7 @@ import type { PullReply, Session } from '@/domain/sync-contract';
 
 import { isLive, selectRows, type Sql } from './rows';
 import { pendingOps, syncState, TABLES } from './schema';
+import { forgetSpending } from './spending';
 import { acceptPull, rowsOf } from './sync-state';
 import { readUser, saveSettings, type UserSettings } from './users';
 import type { Writer } from './writer';
@@ -51,6 +52,7 @@ export async function joinAccount(
 		);
 
 	for (const table of [...Object.values(TABLES), pendingOps, syncState]) await db.delete(table);
+	forgetSpending(db);
 	await db.insert(syncState).values({ accountId, email, cursor: 0 });
 	await acceptPull(writer, pulled);
 	if (!(await readUser(db))) await saveSettings(writer, ownUser ?? firstSettings);

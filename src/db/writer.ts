@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 
+import { monthOf } from '@/domain/calendar';
 import { RECORDS, supersedes, type Entity, type Row } from '@/domain/records';
 
 import { findRows, storeRows, type Sql } from './rows';
 import { pendingOps, syncState } from './schema';
+import { forgetSpending } from './spending';
 
 /** A row as an edit gives it: the writer stamps it, and it is live unless it says otherwise. */
 export type Draft<E extends Entity> = Omit<Row<E>, 'updatedAt' | 'deleted'> & { deleted?: boolean };
@@ -26,7 +28,7 @@ export class Writer {
 			deleted: draft.deleted ?? false,
 			updatedAt: Math.max(this.now.getTime(), (replaced.get(draft.id)?.updatedAt ?? 0) + 1),
 		}));
-		await this.saveStamped(entity, rows as Row<E>[]);
+		await this.saveStamped(entity, rows as Row<E>[], replaced);
 	}
 
 	/** Changes some fields of the rows that exist. `{ deleted: true }` is how rows are deleted. */
@@ -43,18 +45,21 @@ export class Writer {
 	}
 
 	/** A local change whose stamp the caller chose. It is queued only if there is an account. */
-	async saveStamped<E extends Entity>(entity: E, rows: readonly Row<E>[]): Promise<void> {
+	async saveStamped<E extends Entity>(
+		entity: E,
+		rows: readonly Row<E>[],
+		replaced?: Map<string, Row>
+	): Promise<void> {
 		if (rows.length === 0) return;
-		await storeRows(
-			this.sql,
+		await this.store(
 			entity,
-			rows.map((row) => RECORDS[entity].parse(row))
+			rows.map((row) => RECORDS[entity].parse(row)),
+			replaced
 		);
 		const ids = JSON.stringify(rows.map((row) => row.id));
 		await this.sql.run(sql`
 			insert or replace into ${pendingOps} (entity, row_id)
 			select ${entity}, value from json_each(${ids}) where exists (select 1 from ${syncState})`);
-		this.changed.add(entity);
 	}
 
 	/** Rows from the server. Each is kept only if it wins, and none is queued. */
@@ -64,8 +69,22 @@ export class Writer {
 			const holder = stored.get(row.id);
 			return !holder || supersedes(row, holder);
 		});
-		if (winners.length === 0) return;
-		await storeRows(this.sql, entity, winners);
+		if (winners.length > 0) await this.store(entity, winners, stored);
+	}
+
+	private async store(
+		entity: Entity,
+		rows: readonly Row[],
+		replaced?: Map<string, Row>
+	): Promise<void> {
+		if (entity === 'transaction') {
+			const touched = replaced && [...rows, ...replaced.values()];
+			forgetSpending(
+				this.sql,
+				touched?.flatMap((row) => ('occurredAt' in row ? monthOf(row.occurredAt) : []))
+			);
+		}
+		await storeRows(this.sql, entity, rows);
 		this.changed.add(entity);
 	}
 
