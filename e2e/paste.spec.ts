@@ -124,6 +124,21 @@ test.describe('as a guest with a Groceries budget', () => {
 		await expect(page.getByText('up to 100,000 characters')).toBeVisible();
 	});
 
+	test('corrections are not dropped without a question', async ({ page }) => {
+		await paste(page, 'Purchase SAR 10 at PANDA\n\nPurchase SAR 20 at DANUBE');
+		await row(page, 'PANDA').click();
+		await field(page, 'Amount').fill('11');
+		await button(page, 'Cancel').click();
+		await button(page, 'Keep editing').click();
+		await button(page, 'Done').click();
+		await button(page, 'Paste again').click();
+		await button(page, 'Keep editing').click();
+		await expect(row(page, 'PANDA · 11')).toBeVisible();
+		await button(page, 'Paste again').click();
+		await button(page, 'Discard').click();
+		await expect(row(page, 'PANDA · 10')).toBeVisible();
+	});
+
 	test('a long burst comes back to the message that was opened', async ({ page }) => {
 		await paste(
 			page,

@@ -29,16 +29,19 @@ export function useEditor(dirty: boolean, close: () => void = goBack) {
 	const phase = useRef<'editing' | 'saving' | 'done'>('editing');
 	const [failed, setFailed] = useState(false);
 
-	usePreventRemove(dirty, ({ data }) => {
-		if (phase.current === 'done') return navigation.dispatch(data.action);
+	function discarding(changed: boolean, proceed: () => void): void {
+		if (!changed) return proceed();
 		void confirm({
 			title: t('common.discard.title'),
 			message: t('common.discard.message'),
 			label: t('common.discard.confirm'),
 			cancelLabel: t('common.discard.keep'),
 			destructive: true,
-		}).then((discard) => discard && navigation.dispatch(data.action));
-	});
+		}).then((discard) => discard && proceed());
+	}
+	usePreventRemove(dirty, ({ data }) =>
+		discarding(phase.current !== 'done', () => navigation.dispatch(data.action))
+	);
 
 	function finish(work: Work, leave = close): void {
 		if (phase.current !== 'editing') return;
@@ -61,6 +64,8 @@ export function useEditor(dirty: boolean, close: () => void = goBack) {
 
 	return {
 		failed,
+		/** Goes ahead with something that drops the user's changes, asking first if there are any. */
+		discarding,
 		/** Runs a write, then closes the editor. */
 		finish,
 		/** Like `finish`, once the form is valid. */

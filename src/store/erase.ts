@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Toast from 'react-native-toast-message';
 
 import { deleteDeviceFile } from '@/db/device-connection';
 import { removeExports } from '@/services/export-files';
@@ -9,6 +8,7 @@ import { useClock } from './clock';
 import { closeDatabase, database, useDatabase } from './database';
 import { usePreferences } from './preferences';
 import { queries } from './queries';
+import { hideToast } from './toast';
 import { useTransactionFilter } from './transaction-filter';
 
 /** The rows go last: until then a failure leaves the user where they can try again. */
@@ -25,7 +25,7 @@ async function eraseAround(eraseRows: () => Promise<void>): Promise<void> {
 	useTransactionFilter.setState({}, true);
 	queries.clear();
 	// Its Undo would write a deleted row back.
-	Toast.hide();
+	hideToast();
 }
 
 /**

@@ -63,10 +63,9 @@ function PasteFlow({ known }: { known: MatchData }) {
 		setRevised(false);
 		open(all, all.length === 1 ? 0 : -1);
 	});
+	const { isDirty } = useFormState({ control: form.control });
 	// An untouched paste is still on the clipboard, so leaving it needs no question.
-	const editor = useEditor(
-		useFormState({ control: form.control }).isDirty || revised || (typing && text !== '')
-	);
+	const editor = useEditor(isDirty || revised || (typing && text !== ''));
 	const saveReview = useSaveReview(known);
 	const act = useAction();
 	const isBurst = entries.length > 1;
@@ -87,7 +86,12 @@ function PasteFlow({ known }: { known: MatchData }) {
 				open={sourceOpen}
 				onOpen={() => setTyping(true)}
 				error={refusal}
-				onText={(next, typed) => read(next) && setTyping(typed)}
+				onText={(next, typed) =>
+					editor.discarding(
+						!sourceOpen && (isDirty || revised),
+						() => read(next) && setTyping(typed)
+					)
+				}
 			/>
 			{refusal && !sourceOpen && <Notice tone="over" message={refusal} />}
 		</>
@@ -143,6 +147,10 @@ function PasteFlow({ known }: { known: MatchData }) {
 	}
 
 	if (opened && entry) {
+		const backToList = () => {
+			form.reset();
+			setOpened(null);
+		};
 		const done = form.handleSubmit(() => {
 			// Looking at a likely duplicate is not deciding to keep it.
 			select(
@@ -150,7 +158,7 @@ function PasteFlow({ known }: { known: MatchData }) {
 				opened.index,
 				entry.selected || entry.duplicateOf === null
 			);
-			setOpened(null);
+			backToList();
 		});
 		const title = t('paste.entryTitle', {
 			number: String(opened.index + 1),
@@ -161,7 +169,7 @@ function PasteFlow({ known }: { known: MatchData }) {
 				title={title}
 				saveLabel={t('paste.done')}
 				onSave={opened.editable ? () => void done() : undefined}
-				onCancel={() => setOpened(null)}
+				onCancel={() => editor.discarding(isDirty, backToList)}
 			>
 				<MarkedSource reading={entry.reading} />
 				{review}
