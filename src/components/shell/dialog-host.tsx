@@ -18,7 +18,7 @@ export function DialogHost() {
 			aria-label={question.title}
 			onRequestClose={cancel}
 		>
-			<View className="flex-1 items-center justify-center bg-scrim p-6">
+			<View className="flex-1 items-center justify-center bg-scrim p-4">
 				<View className="max-h-full w-full max-w-sm overflow-hidden rounded-2xl border border-line bg-page">
 					<ScrollView contentContainerClassName="gap-2 p-5 pb-3">
 						<Text role="heading" aria-level={2} size="lead" weight="semibold">

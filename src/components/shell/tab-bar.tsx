@@ -39,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 					maxFontSizeMultiplier={1.15}
 					numberOfLines={1}
 					adjustsFontSizeToFit
+					className="max-w-full"
 				>
 					{t(`common.tabs.${label}`)}
 				</Text>

@@ -25,6 +25,7 @@ export function Input({
 	icon,
 	suffix,
 	onBlur,
+	placeholder,
 	className = '',
 	...rest
 }: InputProps) {
@@ -38,6 +39,8 @@ export function Input({
 			<TextInput
 				aria-label={label}
 				aria-invalid={error !== undefined}
+				// An empty box has no letter to take its direction from.
+				placeholder={placeholder && isRtl ? `\u2067${placeholder}\u2069` : placeholder}
 				placeholderTextColor={palette.soft}
 				maxFontSizeMultiplier={2}
 				onFocus={() => setFocused(true)}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,9 @@ import { Button } from './button';
 import { Notice } from './notice';
 import { Page } from './screen';
 import { Text } from './text';
+
+/** Under this, as in a zoomed browser, the title goes below the buttons. */
+const NARROWEST_ONE_LINE = 300;
 
 type HeaderProps = {
 	title: string;
@@ -24,8 +27,22 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 	const { t } = useLocale();
 	// What was said about the last screen would cover this one's fields.
 	useEffect(hideToast, []);
+	const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE;
+	const heading = (
+		<Text
+			role="heading"
+			aria-level={1}
+			weight="semibold"
+			centred
+			numberOfLines={3}
+			maxFontSizeMultiplier={1.4}
+			className={narrow ? 'w-full pb-2' : 'flex-1'}
+		>
+			{title}
+		</Text>
+	);
 	return (
-		<View className="min-h-14 flex-row items-center gap-2 border-b border-line px-gutter">
+		<View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 border-b border-line px-gutter">
 			<View className="min-w-16 items-start">
 				<Button
 					kind="quiet"
@@ -34,17 +51,7 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 					onPress={() => onCancel()}
 				/>
 			</View>
-			<Text
-				role="heading"
-				aria-level={1}
-				weight="semibold"
-				centred
-				numberOfLines={3}
-				maxFontSizeMultiplier={1.4}
-				className="flex-1"
-			>
-				{title}
-			</Text>
+			{!narrow && heading}
 			<View className="min-w-16 items-end">
 				{onSave && (
 					<Button
@@ -55,6 +62,7 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 					/>
 				)}
 			</View>
+			{narrow && heading}
 		</View>
 	);
 }
