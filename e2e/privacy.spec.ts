@@ -48,9 +48,12 @@ test("a guest's whole visit requests only the app's own files, and leaks nothing
 	context.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
 	page.on('websocket', (socket) => requests.push(`SOCKET ${socket.url()}`));
 	context.on('console', (message) => outsideDatabase.push(message.text()));
+	// The address changes a moment after the screen does.
+	page.on('framenavigated', (frame) =>
+		visited.add(new URL(frame.url()).pathname.replace(/[0-9a-f-]{36}/, '[id]'))
+	);
 
 	await tour(page, async () => {
-		visited.add(new URL(page.url()).pathname.replace(/[0-9a-f-]{36}/, '[id]'));
 		const history = await page.evaluate(() => [document.title, window.history.state]);
 		outsideDatabase.push(page.url(), JSON.stringify([history, await webStorage(page)]));
 	});
