@@ -101,7 +101,7 @@ test('a double tap saves once', async ({ page }) => {
 		element.click();
 	});
 	await expect(row(page, 'No merchant')).toContainText('12.50');
-	await page.reload();
+	await page.goto('/transactions');
 	await expect(row(page, 'No merchant')).toHaveCount(1);
 });
 

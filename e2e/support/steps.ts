@@ -19,6 +19,8 @@ export const openSettings = (page) => button(page, 'Settings').click();
 export async function save(page) {
 	await button(page, 'Save').click();
 	await expect(button(page, 'Cancel')).toBeHidden();
+	// The address changes a moment after the screen does, and a reload would go by it.
+	await expect(page).not.toHaveURL(/\/(edit\/|paste)/);
 }
 
 export async function startAsGuest(page) {
