@@ -5,6 +5,7 @@ import type { Minor } from '@/domain/money';
 import { budgetLineId, type BudgetLine } from '@/domain/records';
 import { copiesDue } from '@/domain/recurring';
 
+import { keptRead } from './kept-reads';
 import { findRow, isLive, selectRows, type Sql } from './rows';
 import { budgetLines } from './schema';
 import type { Writer } from './writer';
@@ -22,8 +23,15 @@ const latestLinesBefore = (month: Month) => sql`${budgetLines}.rowid in (
 
 /** A month's budgets as they stand once it is opened, and the copies that opening it would write. */
 export async function readLines(db: Sql, month: Month, current: Month) {
-	const stored = await selectRows(db, 'budgetLine', eq(budgetLines.month, month));
-	const sources = await selectRows(db, 'budgetLine', latestLinesBefore(month));
+	const { stored, sources } = await keptRead(
+		db,
+		`lines ${month}`,
+		['budgetLine', 'expense'],
+		async () => ({
+			stored: await selectRows(db, 'budgetLine', eq(budgetLines.month, month)),
+			sources: await selectRows(db, 'budgetLine', latestLinesBefore(month)),
+		})
+	);
 	const copies = copiesDue(month, current, sources, stored);
 	const byId = new Map([...stored, ...copies].map((line) => [line.id, line]));
 	return { lines: [...byId.values()].filter((line) => !line.deleted), copies };

@@ -3,9 +3,9 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { ENTITIES, type Entity } from '@/domain/records';
 
 import { inTransaction, withStorageErrors, type Connection } from './connection';
+import { forgetReads } from './kept-reads';
 import { migrate } from './migrate';
 import type { Sql } from './rows';
-import { forgetSpending } from './spending';
 import { withoutValues } from './storage-error';
 import { Writer } from './writer';
 
@@ -98,7 +98,7 @@ export class Database {
 		await this.write(async (writer) => {
 			for (const table of await tableNames(this.connection))
 				await this.connection.exec(`DELETE FROM "${table}"`);
-			forgetSpending(this.sql);
+			forgetReads(this.sql);
 			for (const entity of ENTITIES) writer.changed.add(entity);
 		});
 		// This only gives the space back, and needs some to do it.
@@ -118,7 +118,7 @@ export class Database {
 	private takeTurn<T>(work: () => Promise<T>): Promise<T> {
 		const result = this.turn.then(work).catch((error: unknown) => {
 			// A write may have read what it then rolled back.
-			forgetSpending(this.sql);
+			forgetReads(this.sql);
 			throw withoutValues(error);
 		});
 		this.turn = result.catch(() => {});

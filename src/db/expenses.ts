@@ -4,14 +4,19 @@ import type { Minor } from '@/domain/money';
 import type { Expense } from '@/domain/records';
 
 import { refreshFutureMonths, setBudget } from './budget-lines';
+import { keptRead } from './kept-reads';
 import { findRow, isLive, selectRows, type Sql } from './rows';
 import { expenses } from './schema';
 import type { Writer } from './writer';
 
 /** Archived ones too, by name. */
-export async function readExpenses(db: Sql): Promise<Expense[]> {
-	const rows = await selectRows(db, 'expense', isLive(expenses));
-	return rows.sort((one, other) => (one.name.toLowerCase() < other.name.toLowerCase() ? -1 : 1));
+export function readExpenses(db: Sql): Promise<readonly Expense[]> {
+	return keptRead(db, 'expenses', ['expense'], async () => {
+		const rows = await selectRows(db, 'expense', isLive(expenses));
+		return rows.sort((one, other) =>
+			one.name.toLowerCase() < other.name.toLowerCase() ? -1 : 1
+		);
+	});
 }
 
 export type ExpenseEdit = Pick<Expense, 'name' | 'type' | 'recurring'> &

@@ -3,13 +3,16 @@ import { and, sql } from 'drizzle-orm';
 import { merchantKey } from '@/domain/match/merchant-key';
 import type { MerchantRule, Transaction } from '@/domain/records';
 
+import { keptRead } from './kept-reads';
 import { isLive, selectRows, type Sql } from './rows';
 import { merchantRules } from './schema';
 import type { Writer } from './writer';
 
-export function readRules(db: Sql): Promise<MerchantRule[]> {
+export function readRules(db: Sql): Promise<readonly MerchantRule[]> {
 	const hasExpense = sql`${merchantRules.expenseId} in (select id from expenses where not deleted)`;
-	return selectRows(db, 'merchantRule', and(isLive(merchantRules), hasExpense));
+	return keptRead(db, 'rules', ['merchantRule', 'expense'], () =>
+		selectRows(db, 'merchantRule', and(isLive(merchantRules), hasExpense))
+	);
 }
 
 /** Every assignment teaches its merchant's rule, and the last one wins. */

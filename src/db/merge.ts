@@ -2,9 +2,9 @@ import { mergeAdditions, type Ledger } from '@/domain/merge';
 import { ENTITIES, type Entity, type Row } from '@/domain/records';
 import type { PullReply, Session } from '@/domain/sync-contract';
 
+import { forgetReads } from './kept-reads';
 import { isLive, selectRows, type Sql } from './rows';
 import { pendingOps, syncState, TABLES } from './schema';
-import { forgetSpending } from './spending';
 import { acceptPull, rowsOf } from './sync-state';
 import { readUser, saveSettings, type UserSettings } from './users';
 import type { Writer } from './writer';
@@ -52,7 +52,7 @@ export async function joinAccount(
 		);
 
 	for (const table of [...Object.values(TABLES), pendingOps, syncState]) await db.delete(table);
-	forgetSpending(db);
+	forgetReads(db);
 	await db.insert(syncState).values({ accountId, email, cursor: 0 });
 	await acceptPull(writer, pulled);
 	if (!(await readUser(db))) await saveSettings(writer, ownUser ?? firstSettings);

@@ -1,26 +1,16 @@
-import { and, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { shiftMonth, type Month } from '@/domain/calendar';
 import type { Spending } from '@/domain/spending';
 
-import { isAmong, isLive, type Sql } from './rows';
+import { keptRead } from './kept-reads';
+import { builtOnce, isLive, type Sql } from './rows';
 import { transactions } from './schema';
-
-const MONTHS_KEPT = 12;
-
-/** The months last read from each database. A save rereads its own month, not the six before. */
-const recentMonths = new WeakMap<Sql, Map<Month, Spending[]>>();
-
-/** Whatever changes transactions calls this: with their months, old and new, or none for all. */
-export function forgetSpending(db: Sql, months?: readonly Month[]): void {
-	if (!months) recentMonths.delete(db);
-	for (const month of months ?? []) recentMonths.get(db)?.delete(month);
-}
 
 const numbers = (json: string): number[] => JSON.parse(json);
 
 /** Read from the covering index alone. */
-function selectSpending(db: Sql, months: readonly Month[]): Promise<Spending[]> {
+const spendingIn = builtOnce((db) => {
 	const { month, expenseId, occurredAt, amount } = transactions;
 	return db
 		.select({
@@ -30,23 +20,24 @@ function selectSpending(db: Sql, months: readonly Month[]): Promise<Spending[]> 
 			amounts: sql`json_group_array(${amount})`.mapWith(numbers),
 		})
 		.from(transactions)
-		.where(and(isLive(transactions), isAmong(month, months)))
-		.groupBy(month, expenseId)
-		.orderBy(month, expenseId);
-}
+		.where(and(isLive(transactions), eq(month, sql.placeholder('month'))))
+		.groupBy(expenseId)
+		.prepare();
+});
 
 /** One entry for each expense and month, oldest first. */
 export async function readSpending(db: Sql, first: Month, last: Month): Promise<Spending[]> {
-	const months: Month[] = [];
-	for (let month = first; month <= last; month = shiftMonth(month, 1)) months.push(month);
-	const kept = recentMonths.get(db) ?? new Map<Month, Spending[]>();
-	const missing = months.filter((month) => !kept.has(month));
-	const read = missing.length > 0 ? await selectSpending(db, missing) : [];
-	const wanted = months.map(
-		(month) =>
-			[month, kept.get(month) ?? read.filter((group) => group.month === month)] as const
-	);
-	const others = [...kept].filter(([month]) => month < first || month > last);
-	recentMonths.set(db, new Map([...others, ...wanted].slice(-MONTHS_KEPT)));
-	return wanted.flatMap(([, groups]) => groups);
+	const groups: Spending[] = [];
+	for (let month = first; month <= last; month = shiftMonth(month, 1)) {
+		const read = () => spendingIn(db).all({ month });
+		groups.push(
+			...(await keptRead(
+				db,
+				`spending ${month}`,
+				['transaction', `transaction ${month}`],
+				read
+			))
+		);
+	}
+	return groups;
 }

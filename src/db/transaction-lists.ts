@@ -6,7 +6,7 @@ import { readAmount } from '@/domain/money';
 import type { Transaction } from '@/domain/records';
 import { foldText } from '@/domain/text';
 
-import { isAmong, isLive, selectRows, type Sql } from './rows';
+import { builtOnce, isAmong, isLive, selectRows, syncedColumns, type Sql } from './rows';
 import { transactions } from './schema';
 
 export type TransactionFilter = {
@@ -86,14 +86,23 @@ export async function countTransactions(db: Sql, filter: TransactionFilter): Pro
 	return row?.total ?? 0;
 }
 
+const transactionsOn = builtOnce((db) =>
+	syncedColumns(db, 'transaction')
+		.where(
+			sql`${transactions}.rowid in (
+				select saved.rowid from json_each(${sql.placeholder('days')}) day
+				cross join transactions saved
+				where saved.deleted = 0 and saved.occurred_at between day.value and day.value || 'U'
+			)`
+		)
+		.prepare()
+);
+
 /** The saved transactions that a paste from these days could repeat. */
 export function readTransactionsOn(db: Sql, days: readonly Day[]): Promise<Transaction[]> {
-	const onThoseDays = sql`${transactions}.rowid in (
-		select saved.rowid from json_each(${JSON.stringify([...new Set(days)])}) day
-		cross join transactions saved
-		where saved.deleted = 0 and saved.occurred_at between day.value and day.value || 'U'
-	)`;
-	return selectRows(db, 'transaction', onThoseDays);
+	return transactionsOn(db).all({ days: JSON.stringify([...new Set(days)]) }) as Promise<
+		Transaction[]
+	>;
 }
 
 /** The unassigned transactions from the same merchant, however it was spelled. */

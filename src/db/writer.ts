@@ -3,9 +3,9 @@ import { sql } from 'drizzle-orm';
 import { monthOf } from '@/domain/calendar';
 import { RECORDS, supersedes, type Entity, type Row } from '@/domain/records';
 
+import { forgetReads } from './kept-reads';
 import { findRows, storeRows, type Sql } from './rows';
 import { pendingOps, syncState } from './schema';
-import { forgetSpending } from './spending';
 
 /** A row as an edit gives it: the writer stamps it, and it is live unless it says otherwise. */
 export type Draft<E extends Entity> = Omit<Row<E>, 'updatedAt' | 'deleted'> & { deleted?: boolean };
@@ -77,13 +77,17 @@ export class Writer {
 		rows: readonly Row[],
 		replaced?: Map<string, Row>
 	): Promise<void> {
-		if (entity === 'transaction') {
-			const touched = replaced && [...rows, ...replaced.values()];
-			forgetSpending(
-				this.sql,
-				touched?.flatMap((row) => ('occurredAt' in row ? monthOf(row.occurredAt) : []))
-			);
-		}
+		const touched = entity === 'transaction' && replaced && [...rows, ...replaced.values()];
+		forgetReads(
+			this.sql,
+			touched
+				? touched.flatMap((row) =>
+						'occurredAt' in row
+							? (`transaction ${monthOf(row.occurredAt)}` as const)
+							: []
+					)
+				: [entity]
+		);
 		await storeRows(this.sql, entity, rows);
 		this.changed.add(entity);
 	}

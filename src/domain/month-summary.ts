@@ -18,7 +18,7 @@ export type MonthRecords = {
 	lines: BudgetLine[];
 	/** This month's plan or, failing that, the latest before it. */
 	latestPlan: MonthPlan | null;
-	expenses: Expense[];
+	expenses: readonly Expense[];
 	/** This month and the six before it, oldest first. */
 	spending: Spending[];
 };

@@ -3,6 +3,8 @@ import fc from 'fast-check';
 
 import { readChartMonths } from '@/db/chart-months';
 import { deleteExpense, setArchived } from '@/db/expenses';
+import { forgetReads } from '@/db/kept-reads';
+import { readRules } from '@/db/merchant-rules';
 import { countTransactions } from '@/db/transaction-lists';
 import { setTransactionDeleted } from '@/db/transactions';
 import { actualOf } from '@/domain/charts';
@@ -11,7 +13,7 @@ import { openBudget } from './budget';
 
 const MONTHS = ['2026-11', '2026-12', '2027-01', '2027-02'];
 const EXPENSES = ['food', 'rent', 'gift'];
-const KINDS = 'spend spend spend spend discard restore budget move remove archive delete';
+const KINDS = 'spend spend spend spend discard restore budget move remove archive delete salary';
 const action = fc.record({
 	kind: fc.constantFrom(...KINDS.split(' ')),
 	id: fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'),
@@ -26,12 +28,20 @@ const total = (rows) => rows.reduce((sum, row) => sum + row.amount, 0);
 async function totalsAgree(actions) {
 	const budget = await openBudget('2027-01-15');
 	for (const name of EXPENSES) await budget.expense(name, 100_000, { month: MONTHS[0] });
+	const readAll = () =>
+		Promise.all([budget.read(readRules), ...MONTHS.map((month) => budget.summary(month))]);
 	const saved = new Map();
 	const live = new Set(EXPENSES);
 	for (const { kind, id, expense, unassigned, month, day, amount } of actions) {
 		const expenseId = unassigned ? null : expense;
 		if (kind === 'spend')
-			saved.set(id, await budget.spend(expenseId, amount, `${month}-${day}`, { id }));
+			saved.set(
+				id,
+				await budget.spend(expenseId, amount, `${month}-${day}`, {
+					id,
+					merchant: `shop ${id}`,
+				})
+			);
 		if ((kind === 'discard' || kind === 'restore') && saved.has(id)) {
 			saved.get(id).deleted = kind === 'discard';
 			await budget.write(setTransactionDeleted, id, kind === 'discard');
@@ -41,6 +51,11 @@ async function totalsAgree(actions) {
 		if (kind === 'remove') await budget.remove(expense, month);
 		if (kind === 'archive') await budget.write(setArchived, expense, true);
 		if (kind === 'delete' && live.delete(expense)) await budget.write(deleteExpense, expense);
+		if (kind === 'salary') await budget.salary(Math.abs(amount) + 1, month);
+
+		const kept = await readAll();
+		await budget.read(async (db) => forgetReads(db));
+		expect(kept).toEqual(await readAll());
 	}
 
 	for (const chart of await budget.read(readChartMonths, '2027-02', MONTHS.length, '2027-01')) {
@@ -65,7 +80,7 @@ async function totalsAgree(actions) {
 	await budget.database.close();
 }
 
-test('Plan, the lists and the charts add up to the transactions after any actions', async () => {
+test('Plan, the lists and the charts add up to the transactions after any actions, and no kept read is stale', async () => {
 	const actions = fc.array(action, { minLength: 10, maxLength: 30 });
 	await fc.assert(fc.asyncProperty(actions, totalsAgree), { seed: 27, numRuns: 40 });
 }, 60_000);
