@@ -26,6 +26,8 @@ module.exports = {
 		},
 		extend: { spacing: { gutter: '18px' }, maxWidth: { column: '560px' } },
 	},
+	// Otherwise the web build sets fifty variables on every element.
+	experimental: { optimizeUniversalDefaults: true },
 	// Each weight is a font family of its own.
 	corePlugins: { fontWeight: false },
 };

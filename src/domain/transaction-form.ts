@@ -15,10 +15,11 @@ export const withRefundSign = (amount: string, refund: boolean): string =>
 /** The value of `expenseId` until the user chooses. Null is their choice of no expense. */
 export const SUGGESTED = '';
 
-export const transactionForm = (currency: Currency) =>
-	z.object({
+const buildForm = (currency: Currency) => {
+	const unsigned = amountText(currency);
+	return z.object({
 		amount: z.string().transform((text, context) => {
-			const size = amountText(currency).safeParse(withRefundSign(text, false));
+			const size = unsigned.safeParse(withRefundSign(text, false));
 			if (size.success) return isRefundText(text) ? -size.data : size.data;
 			context.addIssue({ code: 'custom', message: size.error.issues[0]?.message });
 			return z.NEVER;
@@ -27,17 +28,26 @@ export const transactionForm = (currency: Currency) =>
 		day: dayText,
 		expenseId: z.string().nullable(),
 	});
+};
+const forms: Partial<Record<Currency, ReturnType<typeof buildForm>>> = {};
+
+/** Built once: zod compiles a schema when it is first used, and this one is used at every key. */
+export const transactionForm = (currency: Currency) => (forms[currency] ??= buildForm(currency));
 
 export type TransactionValues = z.input<ReturnType<typeof transactionForm>>;
 export type ValidTransaction = z.output<ReturnType<typeof transactionForm>>;
 export type MatchData = { expenses: readonly Expense[]; rules: readonly MerchantRule[] };
 
-export function suggestionsFor(merchant: string, { expenses, rules }: MatchData): Suggestion[] {
-	return suggestExpenses(
-		merchant,
-		expenses.filter((expense) => !expense.archived),
-		rules
-	);
+const lastAsked = new WeakMap<MatchData, { merchant: string; suggestions: Suggestion[] }>();
+
+/** A form asks several times about one merchant, so the last answer is kept. */
+export function suggestionsFor(merchant: string, known: MatchData): readonly Suggestion[] {
+	const last = lastAsked.get(known);
+	if (last?.merchant === merchant) return last.suggestions;
+	const open = known.expenses.filter((expense) => !expense.archived);
+	const suggestions = suggestExpenses(merchant, open, known.rules);
+	lastAsked.set(known, { merchant, suggestions });
+	return suggestions;
 }
 
 /** The expense that saving would assign. */

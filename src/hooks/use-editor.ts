@@ -22,7 +22,7 @@ export type Editor = ReturnType<typeof useEditor>;
  * What every editor shares: a double tap saves once, a failed write keeps the form and says so, and
  * leaving with unsaved changes asks first.
  */
-export function useEditor(dirty: boolean, close: () => void = goBack) {
+export function useEditor(dirty: boolean, close?: () => void) {
 	const { t } = useLocale();
 	const navigation = useNavigation();
 	// It stays `done` while the screen slides away, when a second tap can still land.
@@ -43,7 +43,10 @@ export function useEditor(dirty: boolean, close: () => void = goBack) {
 		discarding(phase.current !== 'done', () => navigation.dispatch(data.action))
 	);
 
-	function finish(work: Work, leave = close): void {
+	// The router would queue the step, and draw once more before taking it.
+	const stepBack = () => (navigation.canGoBack() ? navigation.goBack() : goBack());
+
+	function finish(work: Work, leave = close ?? stepBack): void {
 		if (phase.current !== 'editing') return;
 		phase.current = 'saving';
 		setFailed(false);

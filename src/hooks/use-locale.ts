@@ -1,7 +1,10 @@
+import { createContext, use } from 'react';
+
 import { LOCALES, type Locale } from '@/i18n/locales';
-import { chosenLanguage, usePreferences } from '@/store/preferences';
+
+export const LocaleContext = createContext<Locale>(LOCALES.en);
 
 /** The strings (`t`) and the formats of the language in use. */
 export function useLocale(): Locale {
-	return LOCALES[usePreferences(chosenLanguage)];
+	return use(LocaleContext);
 }

@@ -38,10 +38,19 @@ function translator(language: Language, { embed, anchor }: ReturnType<typeof dir
 		lng: language,
 		resources: { [language]: { translation: Object.fromEntries(features) } },
 		initAsync: false,
+		fallbackLng: false,
+		nsSeparator: false,
 		postProcess: 'direction',
 		interpolation: { escape: embed },
 	});
-	return i18n.t;
+	// Most lines have nothing to fill in, and a screen asks for dozens of them.
+	const fixed = new Map<string, string>();
+	const line = i18n.t as (key: string, values?: object) => string;
+	return ((key: string, values?: object) => {
+		if (values) return line(key, values);
+		if (!fixed.has(key)) fixed.set(key, line(key));
+		return fixed.get(key);
+	}) as typeof i18n.t;
 }
 
 function createLocale(language: Language) {

@@ -89,7 +89,9 @@ export function watchAccount(): void {
 	if (watched === database()) return;
 	watched = database();
 	const showFailure = () => useAccountState.setState({ problem: 'failed' });
-	watched.onCommit(() => void refresh().catch(showFailure));
+	watched.onCommit(() => {
+		if (useAccountState.getState().account !== null) refresh().catch(showFailure);
+	});
 	resume().catch(showFailure);
 }
 
@@ -99,6 +101,7 @@ export async function enterAccount(api: AccountApi, questions: JoinQuestions): P
 		void api.signOut();
 		return false;
 	}
+	await refresh();
 	await keepSession(JSON.stringify(api.session));
 	connect(api);
 	// The budget's screens open only once there is a user.

@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -10,7 +11,10 @@ export type ToastContent = {
 
 export function toast(content: ToastContent): void {
 	const needsReading = content.action ?? content.detail ?? content.tone === 'over';
-	Toast.show({ type: 'notice', props: content, visibilityTime: needsReading ? 8000 : 3000 });
+	// The screen that it reports on is drawn first.
+	startTransition(() =>
+		Toast.show({ type: 'notice', props: content, visibilityTime: needsReading ? 8000 : 3000 })
+	);
 	AccessibilityInfo.announceForAccessibility([content.message, content.detail].join('\n'));
 }
 

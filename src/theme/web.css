@@ -4,9 +4,13 @@
 	flex-direction: column;
 	flex-shrink: 0;
 	align-content: flex-start;
-	position: relative;
+	align-items: stretch;
 	min-width: 0;
 	min-height: 0;
+}
+
+button.box {
+	touch-action: manipulation;
 }
 
 :where(.words) {
@@ -15,18 +19,32 @@
 	overflow-wrap: break-word;
 }
 
-:where(.glyph) {
+.glyph {
 	flex-shrink: 0;
+	font-family: ionicons;
+	line-height: normal;
+}
+
+.mirrored {
+	scale: -1 1;
 }
 
 .glyph::before {
 	content: attr(data-glyph);
 }
 
-/* A covered screen keeps its layout, so that going back to it does not lay out its lists again. */
+/* A screen of screen-stack.web.tsx. */
+.layer {
+	position: absolute;
+	inset: 0;
+	contain: strict;
+}
+
+/* A covered screen or tab keeps its layout, so that going back does not lay out its lists again. */
+.layer[aria-hidden='true'],
 [aria-hidden='true'][style*='display: none'] {
 	display: flex !important;
 	content-visibility: hidden;
 	opacity: 0;
-	pointer-events: none !important;
+	z-index: -1;
 }

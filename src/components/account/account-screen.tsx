@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAccount } from '@/hooks/use-account';
 import { useAccountSummary } from '@/hooks/use-account-summary';
@@ -28,7 +28,7 @@ function SyncSection() {
 		<>
 			<Band title={t('account.sync')} />
 			<ListRow icon="sync-outline" title={waiting} detail={lastSync} />
-			<View className="gap-3 p-gutter">
+			<Box className="gap-3 p-gutter">
 				{problem && (
 					<Notice
 						tone="caution"
@@ -56,7 +56,7 @@ function SyncSection() {
 						onPress={() => run(syncNow)}
 					/>
 				)}
-			</View>
+			</Box>
 		</>
 	);
 }
@@ -138,9 +138,9 @@ function AccountSection({ email }: { email: string }) {
 				/>
 			)}
 			{failure && (
-				<View className="p-gutter">
+				<Box className="p-gutter">
 					<FailureNotice failure={failure} />
-				</View>
+				</Box>
 			)}
 		</>
 	);

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/form-fields';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { CODE_MINUTES, MIN_PASSWORD_LENGTH } from '@/domain/sync-contract';
 import type { SignIn } from '@/hooks/use-account-sign-in';
@@ -31,7 +30,7 @@ export function EmailStep({ signIn }: { signIn: SignIn }) {
 			/>
 			<Button label={t('account.sendCode')} disabled={busy} onPress={sendCode} />
 			{!settingPassword && (
-				<View className="gap-3 border-t border-line pt-5">
+				<Box className="gap-3 border-t border-line pt-5">
 					<TextField
 						{...VERBATIM}
 						secureTextEntry
@@ -56,7 +55,7 @@ export function EmailStep({ signIn }: { signIn: SignIn }) {
 						disabled={busy}
 						onPress={() => signIn.sendCode(true)}
 					/>
-				</View>
+				</Box>
 			)}
 		</>
 	);
@@ -95,7 +94,7 @@ export function CodeStep({ signIn, email, needsPassword }: CodeProps) {
 				onSubmitEditing={submit}
 			/>
 			<Button label={t('account.continue')} disabled={busy} onPress={submit} />
-			<View className="flex-row flex-wrap justify-center gap-x-8">
+			<Box className="flex-row flex-wrap justify-center gap-x-8">
 				<Button
 					kind="link"
 					label={t('account.resend')}
@@ -110,7 +109,7 @@ export function CodeStep({ signIn, email, needsPassword }: CodeProps) {
 						onPress={signIn.changeEmail}
 					/>
 				)}
-			</View>
+			</Box>
 		</>
 	);
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
@@ -26,7 +26,7 @@ export function SyncBanner() {
 					};
 	return (
 		// The padding below keeps the text clear of the raised Paste button.
-		<View role="status" className="flex-row items-center gap-2 bg-caution-wash px-gutter pb-2">
+		<Box role="status" className="flex-row items-center gap-2 bg-caution-wash px-gutter pb-2">
 			<Icon
 				name={problem === 'offline' ? 'cloud-offline-outline' : 'warning'}
 				tone="caution"
@@ -35,6 +35,6 @@ export function SyncBanner() {
 				{t(`account.${problem ?? 'refused'}.title`)}
 			</Text>
 			<Button small kind="link" className="shrink" {...action} />
-		</View>
+		</Box>
 	);
 }

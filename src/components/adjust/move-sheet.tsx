@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { AmountField } from '@/components/ui/form-fields';
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { GoneScreen, Page } from '@/components/ui/screen';
 import { Selectable } from '@/components/ui/selectable';
 import { Sheet } from '@/components/ui/sheet';
@@ -59,12 +59,12 @@ function SourceRow({
 				tone={chosen ? 'brand' : 'soft'}
 				size={22}
 			/>
-			<View className="flex-1">
+			<Box className="flex-1">
 				<Text weight="medium">{source.row?.expense.name ?? t('adjust.unplanned')}</Text>
 				<Text size="small" tone="soft">
 					{t(`adjust.${room}`, { amount: amount(source.spare || source.available) })}
 				</Text>
-			</View>
+			</Box>
 		</Selectable>
 	);
 }
@@ -135,7 +135,7 @@ function MoveForm({ summary: { month }, target, need, sources, first }: Props) {
 				label={t('adjust.preview')}
 				hint={t('adjust.thisMonthOnly', { month: locale.month(month) })}
 			>
-				<View className="gap-1 rounded-xl bg-band p-3">
+				<Box className="gap-1 rounded-xl bg-band p-3">
 					<Change name={name} before={target.planned} after={target.planned + moving} />
 					<Change
 						name={source.row?.expense.name ?? t('adjust.unplanned')}
@@ -149,10 +149,10 @@ function MoveForm({ summary: { month }, target, need, sources, first }: Props) {
 							})}
 						</Text>
 					)}
-				</View>
+				</Box>
 			</Field>
 			<Field label={t('adjust.from')}>
-				<View role="radiogroup" aria-label={t('adjust.from')}>
+				<Box role="radiogroup" aria-label={t('adjust.from')}>
 					{sources.map((other) => (
 						<SourceRow
 							key={other.row?.expense.id ?? ''}
@@ -161,7 +161,7 @@ function MoveForm({ summary: { month }, target, need, sources, first }: Props) {
 							onPress={() => choose(other)}
 						/>
 					))}
-				</View>
+				</Box>
 			</Field>
 		</Sheet>
 	);

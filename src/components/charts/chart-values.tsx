@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { Box } from '@/components/ui/primitives';
 import { Caption, Text } from '@/components/ui/text';
 import type { Minor } from '@/domain/money';
 import { useLocale } from '@/hooks/use-locale';
@@ -23,35 +22,35 @@ export function Legend({ series, reading }: { series: Series[]; reading: Reading
 	const palette = usePalette();
 	const figure = useFigure();
 	return (
-		<View testID="legend" aria-live="polite" className="gap-1 px-gutter pb-3">
+		<Box testID="legend" aria-live="polite" className="gap-1 px-gutter pb-3">
 			<Caption>{facts(reading?.title, currency(settings.currency))}</Caption>
-			<View className="flex-row flex-wrap gap-x-4">
+			<Box className="flex-row flex-wrap gap-x-4">
 				{series.map(({ name, colour, dashed }, index) => (
-					<View key={name} accessible className="grow">
-						<View className="flex-row items-center gap-1.5">
-							<View className={dashed ? 'w-4 flex-row justify-between' : ''}>
-								<View
+					<Box key={name} accessible className="grow">
+						<Box className="flex-row items-center gap-1.5">
+							<Box className={dashed ? 'w-4 flex-row justify-between' : ''}>
+								<Box
 									className={dashed ? 'h-0.5 w-1.5' : 'h-2.5 w-2.5 rounded-sm'}
 									style={{ backgroundColor: palette[colour] }}
 								/>
 								{dashed && (
-									<View
+									<Box
 										className="h-0.5 w-1.5"
 										style={{ backgroundColor: palette[colour] }}
 									/>
 								)}
-							</View>
+							</Box>
 							<Text size="small" tone="soft">
 								{name}
 							</Text>
-						</View>
+						</Box>
 						<Text size="lead" weight="semibold">
 							{figure(reading?.values[index])}
 						</Text>
-					</View>
+					</Box>
 				))}
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }
 
@@ -78,18 +77,18 @@ export function ValueTable({
 			)
 		);
 	return (
-		<View className="pt-4">
-			<View aria-hidden className="flex-row gap-2 bg-band px-gutter py-2">
+		<Box className="pt-4">
+			<Box aria-hidden className="flex-row gap-2 bg-band px-gutter py-2">
 				<Caption className="flex-1">{heading}</Caption>
 				{series.map(({ name }) => (
-					<View key={name} className={CELL}>
+					<Box key={name} className={CELL}>
 						<Caption className="max-w-full">{name}</Caption>
-					</View>
+					</Box>
 				))}
-			</View>
-			<View role="list">
+			</Box>
+			<Box role="list">
 				{readings.map((reading) => (
-					<View
+					<Box
 						key={reading.title}
 						accessible
 						role="listitem"
@@ -100,7 +99,7 @@ export function ValueTable({
 							{reading.title}
 						</Text>
 						{reading.values.map((value, index) => (
-							<View key={index} className={CELL}>
+							<Box key={index} className={CELL}>
 								<Text
 									size="small"
 									tone={value === null ? 'soft' : 'ink'}
@@ -108,11 +107,11 @@ export function ValueTable({
 								>
 									{figure(value)}
 								</Text>
-							</View>
+							</Box>
 						))}
-					</View>
+					</Box>
 				))}
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }

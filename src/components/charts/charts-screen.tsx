@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { openPaywall } from '@/components/paywall/locks';
 import { Chip } from '@/components/ui/chip';
+import { Box } from '@/components/ui/primitives';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useLocale } from '@/hooks/use-locale';
 import { useSubscription } from '@/hooks/use-subscription';
@@ -27,7 +27,7 @@ export function ChartsScreen() {
 	return (
 		<Screen title={t('common.tabs.charts')}>
 			<ScrollBody>
-				<View
+				<Box
 					role="radiogroup"
 					aria-label={t('charts.view')}
 					className="flex-row flex-wrap gap-2 px-gutter py-3"
@@ -43,7 +43,7 @@ export function ChartsScreen() {
 						selected={daily}
 						onPress={showDaily}
 					/>
-				</View>
+				</Box>
 				{daily ? <DailyChart /> : <MonthlyChart />}
 			</ScrollBody>
 		</Screen>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/list-row';
+import { Box } from '@/components/ui/primitives';
 import { removeBudget } from '@/db/budget-lines';
 import { deleteExpense, setArchived } from '@/db/expenses';
 import { countTransactions } from '@/db/transaction-lists';
@@ -54,7 +54,7 @@ export function ExpenseActions({
 	}
 
 	return (
-		<View className="-mx-gutter border-t border-line">
+		<Box className="-mx-gutter border-t border-line">
 			{row.budgeted && (
 				<ListRow
 					icon="remove-circle-outline"
@@ -66,7 +66,7 @@ export function ExpenseActions({
 						)
 					}
 				>
-					<View />
+					<Box />
 				</ListRow>
 			)}
 			<ListRow
@@ -75,7 +75,7 @@ export function ExpenseActions({
 				detail={archived ? undefined : t('expense.archiveHint')}
 				onPress={() => editor.finish(() => archive(!archived))}
 			>
-				<View />
+				<Box />
 			</ListRow>
 			<ListRow
 				danger
@@ -83,6 +83,6 @@ export function ExpenseActions({
 				title={t('expense.delete')}
 				onPress={() => void askToDelete()}
 			/>
-		</View>
+		</Box>
 	);
 }

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { MakeGoalButton } from '@/components/goals/make-goal-button';
-import { BudgetMeter, OutOf } from '@/components/plan/budget-meter';
+import { BudgetMeter, meterWords, OutOf } from '@/components/plan/budget-meter';
 import { ALARM_ICONS, alarmWords } from '@/components/plan/status-words';
 import { ComparePricesSheet } from '@/components/stores/compare-prices-sheet';
 import { TransactionList } from '@/components/transactions/transaction-list';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { MonthStepper } from '@/components/ui/month-stepper';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { GoneScreen, Page, Screen } from '@/components/ui/screen';
 import { Caption, Text } from '@/components/ui/text';
 import { alarmOf } from '@/domain/attention';
@@ -42,8 +42,8 @@ function Standing({
 	const words = alarm && alarmWords(locale, alarm, row, summary);
 	const projected = row.bill === null && row.actual > 0 ? row.forecast?.projected : null;
 	return (
-		<View className="gap-3 px-gutter pb-4">
-			<View className="gap-1">
+		<Box className="gap-3 px-gutter pb-4">
+			<Box className="gap-1">
 				<Caption>
 					{facts(t(`expense.types.${type}`), archived && t('expense.archived'))}
 				</Caption>
@@ -51,11 +51,11 @@ function Standing({
 				<BudgetMeter
 					row={row}
 					month={month}
-					phase={phase}
+					{...meterWords(locale, row, phase)}
 					today={today}
 					daysInMonth={daysInMonth}
 				/>
-			</View>
+			</Box>
 			{alarm && words && (
 				<Notice
 					tone={alarm === 'exceeded' ? 'over' : 'caution'}
@@ -84,7 +84,7 @@ function Standing({
 				</Text>
 			)}
 			{notes !== null && <Text tone="soft">{notes}</Text>}
-			<View className="flex-row flex-wrap gap-2">
+			<Box className="flex-row flex-wrap gap-2">
 				<Button
 					small
 					kind="secondary"
@@ -93,8 +93,8 @@ function Standing({
 					onPress={onCompare}
 				/>
 				<MakeGoalButton expenseId={id} />
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }
 
@@ -145,12 +145,12 @@ export function ExpenseScreen() {
 							</Text>
 						</Band>
 						<HistoryBars expenseId={id} month={summary.month} />
-						<View className="flex-row flex-wrap items-center justify-between border-t border-line px-gutter">
+						<Box className="flex-row flex-wrap items-center justify-between border-t border-line px-gutter">
 							<Text role="heading" aria-level={2} weight="semibold">
 								{t('common.tabs.transactions')}
 							</Text>
 							{add}
-						</View>
+						</Box>
 					</>
 				}
 				empty={<EmptyState icon="receipt-outline" title={t('expense.noTransactions')} />}

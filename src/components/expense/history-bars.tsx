@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { readExpenseLines } from '@/db/budget-lines';
 import type { Sql } from '@/db/rows';
@@ -35,9 +34,9 @@ export function HistoryBars({ expenseId, month }: { expenseId: string; month: Mo
 	const peak = Math.max(1, ...bars.flatMap((bar) => [bar.planned, bar.actual]));
 	const height = (value: number) => (Math.max(0, value) / peak) * TALLEST;
 	return (
-		<View className="min-h-32 flex-row px-2 py-3">
+		<Box className="min-h-32 flex-row px-2 py-3">
 			{bars.map((bar) => (
-				<View
+				<Box
 					key={bar.month}
 					accessible
 					role="img"
@@ -60,21 +59,21 @@ export function HistoryBars({ expenseId, month }: { expenseId: string; month: Mo
 					>
 						{amount(Math.round(bar.actual / 100) * 100)}
 					</Text>
-					<View
-						className="w-8 items-center justify-end border-b border-edge"
+					<Box
+						className="relative w-8 items-center justify-end border-b border-edge"
 						style={{ height: TALLEST + 1 }}
 					>
-						<View
+						<Box
 							className={`w-5 rounded-t ${bar.actual > bar.planned ? 'bg-over' : 'bg-good'}`}
 							style={{ height: height(bar.actual) }}
 						/>
 						{bar.planned > 0 && (
-							<View
+							<Box
 								className="absolute bottom-0 w-8 rounded-t border border-b-0 border-edge"
 								style={{ height: height(bar.planned) }}
 							/>
 						)}
-					</View>
+					</Box>
 					<Text
 						size="tiny"
 						tone={bar.month === month ? 'ink' : 'soft'}
@@ -84,8 +83,8 @@ export function HistoryBars({ expenseId, month }: { expenseId: string; month: Mo
 					>
 						{locale.shortMonth(bar.month)}
 					</Text>
-				</View>
+				</Box>
 			))}
-		</View>
+		</Box>
 	);
 }

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { openPaywall } from '@/components/paywall/locks';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { monthOf, monthsUpTo } from '@/domain/calendar';
@@ -54,7 +54,7 @@ function ExportPanel({ months }: { months: number | null }) {
 						: t('exporting.transactions', { count })
 				}
 			/>
-			<View className="gap-4 p-gutter">
+			<Box className="gap-4 p-gutter">
 				<Text tone="soft">{t('exporting.about')}</Text>
 				{range && (
 					<Notice icon="lock-closed-outline" message={t('exporting.limited')}>
@@ -82,7 +82,7 @@ function ExportPanel({ months }: { months: number | null }) {
 						onPress={() => act(() => sharing.mutateAsync().catch(() => {}))}
 					/>
 				)}
-			</View>
+			</Box>
 		</ScrollBody>
 	);
 }

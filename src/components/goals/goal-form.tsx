@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { openPaywall } from '@/components/paywall/locks';
 import type { Option } from '@/components/ui/chip';
 import { AmountField, SelectField, TextField } from '@/components/ui/form-fields';
+import { Box } from '@/components/ui/primitives';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { saveGoal } from '@/db/goals';
@@ -116,10 +116,10 @@ export function GoalForm({ goal, choices, chosen, allowance }: Props) {
 				inputMode="numeric"
 				selectTextOnFocus
 			/>
-			<View className="flex-row flex-wrap gap-3">
+			<Box className="flex-row flex-wrap gap-3">
 				{EVERY_SCENARIO.filter((index) => allowance.allScenarios || index === MIDDLE).map(
 					(index) => (
-						<View key={index} className="grow basis-24">
+						<Box key={index} className="grow basis-24">
 							<TextField
 								control={control}
 								name={`scenarios.${index}`}
@@ -132,14 +132,14 @@ export function GoalForm({ goal, choices, chosen, allowance }: Props) {
 								selectTextOnFocus
 								suffix={unit('%')}
 							/>
-						</View>
+						</Box>
 					)
 				)}
-			</View>
+			</Box>
 			{terms ? (
-				<View className="-mx-gutter">
+				<Box className="-mx-gutter">
 					<ScenarioTable terms={terms} allScenarios={allowance.allScenarios} />
-				</View>
+				</Box>
 			) : (
 				<Text size="tiny" tone="soft">
 					{t('common.disclaimer')}

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { TrackedGoal } from '@/db/goals';
@@ -31,8 +30,8 @@ export function GoalMeter({ tracked }: { tracked: TrackedGoal }) {
 	return (
 		<>
 			<ProgressBar share={capital === null ? 0 : contributed / capital} tone={tone} />
-			<View className="flex-row flex-wrap justify-between gap-x-3">
-				<View className="shrink flex-row items-center gap-1">
+			<Box className="flex-row flex-wrap justify-between gap-x-3">
+				<Box className="shrink flex-row items-center gap-1">
 					{status !== 'active' && (
 						<Icon
 							name={status === 'achieved' ? 'checkmark-circle' : 'archive'}
@@ -43,11 +42,11 @@ export function GoalMeter({ tracked }: { tracked: TrackedGoal }) {
 					<Text size="tiny" weight="medium" tone={tone} className="shrink">
 						{progressWords(locale, tracked)}
 					</Text>
-				</View>
+				</Box>
 				<Text size="tiny" tone="soft">
 					{locale.t('goals.covers', { amount: locale.amount(goal.monthlyTarget) })}
 				</Text>
-			</View>
+			</Box>
 		</>
 	);
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
 
 import { expenseIcon } from '@/components/expense/expense-icon';
 import { OutOf } from '@/components/plan/budget-meter';
 import { IconDisc } from '@/components/ui/icon';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import type { TrackedGoal } from '@/db/goals';
 import { useLocale } from '@/hooks/use-locale';
@@ -20,8 +20,7 @@ export function GoalRow({ tracked }: { tracked: TrackedGoal }) {
 			? amount(contributed)
 			: t('common.outOf', { actual: amount(contributed), planned: amount(capital) });
 	return (
-		<Pressable
-			role="button"
+		<Touch
 			aria-label={facts(name, figures, progressWords(locale, tracked))}
 			onPress={() => router.navigate({ pathname: '/goal/[id]', params: { id: goal.id } })}
 			className="flex-row items-center gap-3 border-b border-line px-gutter py-3 active:bg-band"
@@ -30,8 +29,8 @@ export function GoalRow({ tracked }: { tracked: TrackedGoal }) {
 				name={expense ? expenseIcon(expense) : 'flag-outline'}
 				tone={GOAL_TONES[status]}
 			/>
-			<View className="flex-1 gap-1">
-				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+			<Box className="flex-1 gap-1">
+				<Box className="flex-row flex-wrap items-baseline justify-between gap-x-3">
 					<Text weight="semibold" numberOfLines={2} className="shrink">
 						{name}
 					</Text>
@@ -40,9 +39,9 @@ export function GoalRow({ tracked }: { tracked: TrackedGoal }) {
 					) : (
 						<OutOf actual={contributed} planned={capital} />
 					)}
-				</View>
+				</Box>
 				<GoalMeter tracked={tracked} />
-			</View>
-		</Pressable>
+			</Box>
+		</Touch>
 	);
 }

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 
 import { openPaywall } from '@/components/paywall/locks';
 import { OutOf } from '@/components/plan/budget-meter';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { GoneScreen, Page, Screen, ScrollBody } from '@/components/ui/screen';
 import { Caption, Text } from '@/components/ui/text';
 import { archiveGoal, readGoal, unarchiveGoal } from '@/db/goals';
@@ -55,8 +55,8 @@ export function GoalScreen() {
 			}
 		>
 			<ScrollBody>
-				<View className="gap-3 p-gutter">
-					<View className="gap-1">
+				<Box className="gap-3 p-gutter">
+					<Box className="gap-1">
 						<Caption>
 							{locale.facts(t('goals.contributed'), locale.currency(currency))}
 						</Caption>
@@ -68,7 +68,7 @@ export function GoalScreen() {
 							<OutOf size="hero" actual={contributed} planned={capital} />
 						)}
 						<GoalMeter tracked={tracked} />
-					</View>
+					</Box>
 					<Text size="tiny" tone="soft">
 						{t('goals.withoutGrowth')}
 					</Text>
@@ -94,7 +94,7 @@ export function GoalScreen() {
 						) : (
 							<Notice message={t('goals.expenseDeleted')} />
 						))}
-				</View>
+				</Box>
 				<ScenarioTable terms={goal} allScenarios={allowance.allScenarios} />
 				<ContributionList goalId={id} />
 				{status !== 'archived' && (

@@ -1,7 +1,6 @@
-import { Pressable, View } from 'react-native';
-
 import { openPaywall } from '@/components/paywall/locks';
 import { Icon } from '@/components/ui/icon';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Caption, Text } from '@/components/ui/text';
 import { estimate, formatRate, MIDDLE, type GoalTerms } from '@/domain/goals';
 import { useLocale } from '@/hooks/use-locale';
@@ -31,20 +30,19 @@ function ScenarioRow({
 	);
 	if (locked) {
 		return (
-			<Pressable
-				role="button"
+			<Touch
 				aria-label={facts(percent, t('goals.unlock'))}
 				onPress={() => openPaywall('allScenarios')}
 				className={`${ROW} justify-between active:bg-band`}
 			>
 				{rateCell}
-				<View className="shrink flex-row items-center gap-1.5">
+				<Box className="shrink flex-row items-center gap-1.5">
 					<Icon name="lock-closed-outline" tone="brand" size={15} />
 					<Text size="small" weight="medium" tone="brand" className="shrink">
 						{t('goals.unlock')}
 					</Text>
-				</View>
-			</Pressable>
+				</Box>
+			</Touch>
 		);
 	}
 	const result = estimate(terms.monthlyTarget, rate, terms.horizonMonths);
@@ -58,16 +56,16 @@ function ScenarioRow({
 			})
 		: t('goals.unreachable');
 	return (
-		<View accessible role="group" aria-label={facts(percent, spoken)} className={ROW}>
+		<Box accessible role="group" aria-label={facts(percent, spoken)} className={ROW}>
 			{rateCell}
 			{figures.map((figure, index) => (
-				<View key={index} className={FIGURE}>
+				<Box key={index} className={FIGURE}>
 					<Text weight={weight} className="max-w-full">
 						{figure}
 					</Text>
-				</View>
+				</Box>
 			))}
-		</View>
+		</Box>
 	);
 }
 
@@ -81,15 +79,15 @@ export function ScenarioTable({
 }) {
 	const { t } = useLocale();
 	return (
-		<View>
-			<View aria-hidden className="flex-row gap-2 bg-band px-gutter py-2">
+		<Box>
+			<Box aria-hidden className="flex-row gap-2 bg-band px-gutter py-2">
 				<Caption className={RATE}>{t('goals.return')}</Caption>
 				{[t('goals.capital'), t('goals.saving')].map((title) => (
-					<View key={title} className={FIGURE}>
+					<Box key={title} className={FIGURE}>
 						<Caption className="max-w-full">{title}</Caption>
-					</View>
+					</Box>
 				))}
-			</View>
+			</Box>
 			{terms.scenarios.map((rate, index) => (
 				<ScenarioRow
 					key={index}
@@ -102,6 +100,6 @@ export function ScenarioTable({
 			<Text size="tiny" tone="soft" className="px-gutter py-3">
 				{`${t('goals.fromZero', { count: terms.horizonMonths })} ${t('common.disclaimer')}`}
 			</Text>
-		</View>
+		</Box>
 	);
 }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PayFields } from '@/components/settings/pay-fields';
 import { Button } from '@/components/ui/button';
+import { Box } from '@/components/ui/primitives';
 import { Page } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { DEFAULT_SETTINGS, saveSettings } from '@/db/users';
@@ -26,7 +27,7 @@ export function OnboardingScreen() {
 	return (
 		<Page>
 			<ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + 18 }}>
-				<View className="min-h-14 flex-row items-center justify-between gap-3 px-gutter">
+				<Box className="min-h-14 flex-row items-center justify-between gap-3 px-gutter">
 					<Text weight="semibold" className="shrink">
 						{t('common.appName')}
 					</Text>
@@ -36,9 +37,9 @@ export function OnboardingScreen() {
 						label={LANGUAGE_NAMES[otherLanguage]}
 						onPress={() => usePreferences.setState({ language: otherLanguage })}
 					/>
-				</View>
+				</Box>
 				<Panels />
-				<View className="gap-3 px-gutter pt-2">
+				<Box className="gap-3 px-gutter pt-2">
 					<PayFields
 						settings={settings}
 						onChange={(change) => setSettings({ ...settings, ...change })}
@@ -65,7 +66,7 @@ export function OnboardingScreen() {
 						tone="soft"
 						centred
 					>{`${t('onboarding.guestHint')} ${t('common.disclaimer')}`}</Text>
-				</View>
+				</Box>
 			</ScrollView>
 		</Page>
 	);

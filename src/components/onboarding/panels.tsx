@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { IconDisc } from '@/components/ui/icon';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -19,10 +20,10 @@ export function Panels() {
 	// A native pager cannot take its height from its pages.
 	const minHeight = 130 + 130 * Math.min(2, useWindowDimensions().fontScale) ** 2;
 	return (
-		<View className="grow" style={{ minHeight }}>
+		<Box className="grow" style={{ minHeight }}>
 			<Pager page={page} onPage={setPage}>
 				{PANELS.map(({ name, icon, tone }) => (
-					<View
+					<Box
 						key={name}
 						collapsable={false}
 						className="h-full w-full items-center justify-center gap-2 px-8"
@@ -41,25 +42,24 @@ export function Panels() {
 						<Text tone="soft" centred>
 							{t(`onboarding.${name}.message`)}
 						</Text>
-					</View>
+					</Box>
 				))}
 			</Pager>
-			<View className="flex-row justify-center">
+			<Box className="flex-row justify-center">
 				{PANELS.map(({ name }, index) => (
-					<Pressable
+					<Touch
 						key={name}
-						role="button"
 						aria-label={t('onboarding.panel', { number: String(index + 1) })}
 						aria-current={index === page}
 						onPress={() => setPage(index)}
 						className="h-11 w-11 items-center justify-center active:opacity-60"
 					>
-						<View
+						<Box
 							className={`h-2 rounded-full ${index === page ? 'w-6 bg-brand' : 'w-2 bg-edge'}`}
 						/>
-					</Pressable>
+					</Touch>
 				))}
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { EffectPreview } from '@/components/transactions/effect-preview';
 import { Band } from '@/components/ui/band';
+import { Box } from '@/components/ui/primitives';
 import { Caption } from '@/components/ui/text';
 import { monthOf, type Month } from '@/domain/calendar';
 import type { ReviewEntry } from '@/domain/review';
@@ -59,7 +59,7 @@ export function BurstList({ entries, known, lastOpened, header, onToggle, onOpen
 			maintainVisibleContentPosition={{ disabled: true }}
 			ListHeaderComponent={
 				<>
-					<View className="gap-3 p-gutter">{header}</View>
+					<Box className="gap-3 p-gutter">{header}</Box>
 					<Band
 						title={t('paste.selected', {
 							chosen: String(chosen.length),
@@ -76,12 +76,12 @@ export function BurstList({ entries, known, lastOpened, header, onToggle, onOpen
 				/>
 			)}
 			ListFooterComponent={
-				<View className="gap-2 p-gutter pb-16">
+				<Box className="gap-2 p-gutter pb-16">
 					{effects.size > 0 && <Caption>{t('paste.effects')}</Caption>}
 					{[...effects].map(([key, effect]) => (
 						<EffectPreview key={key} {...effect} />
 					))}
-				</View>
+				</Box>
 			}
 		/>
 	);

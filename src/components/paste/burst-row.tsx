@@ -1,10 +1,8 @@
-import { Pressable } from 'react-native';
-
 import { FlagRow } from '@/components/plan/flag-row';
 import type { Flag } from '@/components/plan/status-words';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Icon } from '@/components/ui/icon';
-import { Box } from '@/components/ui/primitives';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { monthOf } from '@/domain/calendar';
 import type { Minor } from '@/domain/money';
@@ -77,8 +75,7 @@ export function BurstRow({
 				checked={selected}
 				onChange={onToggle}
 			/>
-			<Pressable
-				role="button"
+			<Touch
 				aria-label={facts(title, shownAmount, detail, ...flags.map((flag) => flag.label))}
 				onPress={onOpen}
 				className="min-h-16 flex-1 flex-row items-center gap-2 py-2 pe-3 ps-1 active:opacity-60"
@@ -96,7 +93,7 @@ export function BurstRow({
 					{shownAmount}
 				</Text>
 				<Icon name="chevron-forward" size={16} />
-			</Pressable>
+			</Touch>
 		</Box>
 	);
 }

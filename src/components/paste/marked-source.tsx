@@ -1,5 +1,4 @@
-import { ScrollView } from 'react-native';
-
+import { Scroller } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
 import type { Reading } from '@/domain/paste/reading';
 import { useLocale } from '@/hooks/use-locale';
@@ -31,15 +30,17 @@ export function MarkedSource({ reading }: { reading: Reading }) {
 	// A message keeps to the side that its own script starts from.
 	const isArabic = /^\P{L}*[\u0600-\u06ff]/u.test(reading.text);
 	return (
-		<ScrollView
-			nestedScrollEnabled
-			tabIndex={0}
+		<Scroller
 			role="group"
 			aria-label={t('paste.marked')}
 			className="max-h-40 rounded-xl border border-line"
-			contentContainerClassName="px-3 py-2"
 		>
-			<Text size="small" tone="soft" align={isArabic === isRtl ? 'start' : 'end'}>
+			<Text
+				size="small"
+				tone="soft"
+				align={isArabic === isRtl ? 'start' : 'end'}
+				className="px-3 py-2"
+			>
 				{pieces(reading).map(({ text, field }, index) =>
 					field ? (
 						<Text
@@ -57,6 +58,6 @@ export function MarkedSource({ reading }: { reading: Reading }) {
 					)
 				)}
 			</Text>
-		</ScrollView>
+		</Scroller>
 	);
 }

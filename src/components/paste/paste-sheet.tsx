@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { useTransactionForm } from '@/components/transactions/transaction-fields';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { Page } from '@/components/ui/screen';
 import { SaveFailure, Sheet, SheetHeader } from '@/components/ui/sheet';
 import { isSpending, isUnrecognised, reviseEntry, type ReviewEntry } from '@/domain/review';
@@ -38,7 +38,6 @@ function PasteFlow({ known }: { known: MatchData }) {
 		expenseId: SUGGESTED,
 	});
 	const [opened, setOpened] = useState<Opened | null>(null);
-	const [typing, setTyping] = useState(true);
 	const [revised, setRevised] = useState(false);
 	const [lastOpened, setLastOpened] = useState(0);
 
@@ -59,7 +58,7 @@ function PasteFlow({ known }: { known: MatchData }) {
 				: null
 		);
 	}
-	const { text, refused, entries, setEntries, read } = usePasteReview((all) => {
+	const { text, typing, refused, entries, setEntries, read, editText } = usePasteReview((all) => {
 		setRevised(false);
 		open(all, all.length === 1 ? 0 : -1);
 	});
@@ -84,13 +83,10 @@ function PasteFlow({ known }: { known: MatchData }) {
 			<SourceBox
 				text={text}
 				open={sourceOpen}
-				onOpen={() => setTyping(true)}
+				onOpen={editText}
 				error={refusal}
 				onText={(next, typed) =>
-					editor.discarding(
-						!sourceOpen && (isDirty || revised),
-						() => read(next) && setTyping(typed)
-					)
+					editor.discarding(!sourceOpen && (isDirty || revised), () => read(next, typed))
 				}
 			/>
 			{refusal && !sourceOpen && <Notice tone="over" message={refusal} />}
@@ -124,10 +120,10 @@ function PasteFlow({ known }: { known: MatchData }) {
 				onSave={opened?.editable ? () => saveOne(false) : undefined}
 				failed={editor.failed}
 			>
-				<View className="gap-3">
+				<Box className="gap-3">
 					{source}
 					{entry && <MarkedSource reading={entry.reading} />}
-				</View>
+				</Box>
 				{review ?? (
 					<Button
 						kind="link"

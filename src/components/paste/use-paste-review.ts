@@ -12,17 +12,18 @@ import { database } from '@/store/database';
 export function usePasteReview(onRead: (entries: ReviewEntry[]) => void) {
 	const { currency } = useSettings();
 	const today = useToday();
-	const [text, setText] = useState('');
+	const [source, setSource] = useState({ text: '', typing: true });
 	const [refused, setRefused] = useState<'characters' | 'messages' | null>(null);
 	const [entries, setEntries] = useState<ReviewEntry[]>([]);
 	const latest = useRef(0);
 
-	/** False when the text is past a limit, which leaves what was there before. */
-	function read(next: string): boolean {
-		const result = readPaste(next, { now: toLocalTime(new Date()), homeCurrency: currency });
+	/** Text past a limit leaves what was there before. `typing` keeps the box open. */
+	function read(text: string, typing: boolean): void {
+		const result = readPaste(text, { now: toLocalTime(new Date()), homeCurrency: currency });
 		setRefused('refused' in result ? result.refused : null);
-		if ('refused' in result) return false;
-		setText(next);
+		if ('refused' in result) return;
+		// A paste is drawn once, together with what was read from it.
+		if (typing) setSource({ text, typing });
 		latest.current += 1;
 		const turn = latest.current;
 		const days = result.readings.map((reading) => reading.date ?? today);
@@ -33,11 +34,12 @@ export function usePasteReview(onRead: (entries: ReviewEntry[]) => void) {
 			.then((saved) => {
 				if (turn !== latest.current) return;
 				const started = startReview(result.readings, saved, currency, today);
+				setSource({ text, typing });
 				onRead(started);
 				setEntries(started);
 			});
-		return true;
 	}
 
-	return { text, refused, entries, setEntries, read };
+	const editText = () => setSource({ ...source, typing: true });
+	return { ...source, refused, entries, setEntries, read, editText };
 }

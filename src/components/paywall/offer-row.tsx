@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { toDay } from '@/domain/calendar';
 import { useLocale } from '@/hooks/use-locale';
@@ -21,8 +20,8 @@ export function OfferRow({ offer, subscription: { tier, expiresAt, expired }, on
 			date: fullDay(toDay(new Date(expiresAt))),
 		});
 	return (
-		<View className="gap-1.5 border-b border-line px-gutter py-3">
-			<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+		<Box className="gap-1.5 border-b border-line px-gutter py-3">
+			<Box className="flex-row flex-wrap items-baseline justify-between gap-x-3">
 				<Text role="heading" aria-level={2} size="lead" weight="semibold">
 					{name}
 				</Text>
@@ -33,17 +32,17 @@ export function OfferRow({ offer, subscription: { tier, expiresAt, expired }, on
 						})}
 					</Text>
 				)}
-			</View>
+			</Box>
 			<Text size="small" tone="soft">
 				{t(`paywall.includes.${offer.tier}`)}
 			</Text>
 			{held && (
-				<View className="flex-row items-center gap-1.5">
+				<Box className="flex-row items-center gap-1.5">
 					<Icon name="checkmark-circle" tone="good" size={16} />
 					<Text size="small" weight="medium" tone="good" className="flex-1">
 						{facts(t('paywall.yours'), term)}
 					</Text>
-				</View>
+				</Box>
 			)}
 			{paid && (!held || expired) && (
 				<Button
@@ -53,6 +52,6 @@ export function OfferRow({ offer, subscription: { tier, expiresAt, expired }, on
 					className="mt-1"
 				/>
 			)}
-		</View>
+		</Box>
 	);
 }

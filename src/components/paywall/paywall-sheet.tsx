@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { Page, ScrollBody } from '@/components/ui/screen';
 import { SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -69,10 +69,10 @@ export function PaywallSheet() {
 		<Page>
 			<SheetHeader title={t('paywall.title')} />
 			<ScrollBody>
-				<View className="gap-3 px-gutter pb-1 pt-4">
+				<Box className="gap-3 px-gutter pb-1 pt-4">
 					{lock && <Text weight="medium">{t(`paywall.lock.${lock}`)}</Text>}
 					<Notice message={t('paywall.noCharge')} />
-				</View>
+				</Box>
 				{subscription &&
 					offers?.map((offer) => (
 						<OfferRow
@@ -82,7 +82,7 @@ export function PaywallSheet() {
 							onBuy={() => withAccount(() => buy(offer.tier))}
 						/>
 					))}
-				<View className="items-center px-gutter pt-2">
+				<Box className="items-center px-gutter pt-2">
 					<Button
 						kind="link"
 						label={t('paywall.restore')}
@@ -91,7 +91,7 @@ export function PaywallSheet() {
 					<Text size="small" tone="soft" centred>
 						{t('paywall.keepsData')}
 					</Text>
-				</View>
+				</Box>
 			</ScrollBody>
 		</Page>
 	);

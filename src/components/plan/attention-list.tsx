@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Box } from '@/components/ui/primitives';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { concerns, type Concern } from '@/domain/attention';
 import { ceilToUnit, floorToUnit } from '@/domain/money';
@@ -77,8 +76,7 @@ function ConcernRow({ concern, summary }: { concern: Concern; summary: MonthSumm
 	const tone =
 		concern.kind === 'unassigned' ? 'soft' : icon === 'alert-circle' ? 'over' : 'caution';
 	return (
-		<Pressable
-			role="button"
+		<Touch
 			onPress={open}
 			className="flex-row items-center gap-2.5 border-b border-line px-gutter py-2.5 active:bg-band"
 		>
@@ -94,7 +92,7 @@ function ConcernRow({ concern, summary }: { concern: Concern; summary: MonthSumm
 			<Text size="small" weight="semibold" tone="brand">
 				{locale.t(`plan.attention.${action}`)}
 			</Text>
-		</Pressable>
+		</Touch>
 	);
 }
 

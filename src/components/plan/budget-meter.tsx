@@ -5,6 +5,7 @@ import type { ExpenseStatus } from '@/domain/expense-status';
 import type { Minor } from '@/domain/money';
 import type { MonthSummary } from '@/domain/month-summary';
 import { useLocale } from '@/hooks/use-locale';
+import type { Locale } from '@/i18n/locales';
 
 import { FlagRow } from './flag-row';
 import { leftOrOver, rowTone, statusFlags } from './status-words';
@@ -35,34 +36,34 @@ export function OutOf({
 	);
 }
 
-/** An expense's bar with today's marker, its state in words, and what is left. */
-export function BudgetMeter({
-	row,
-	month,
-	phase,
-	today,
-	daysInMonth,
-}: MonthProgress & { row: ExpenseStatus }) {
-	const locale = useLocale();
+/** An expense's state in words, and what is left of it. */
+export const meterWords = (locale: Locale, row: ExpenseStatus, phase: MonthProgress['phase']) => ({
+	flags: statusFlags(locale, row, phase === 'past'),
+	left: leftOrOver(locale, row),
+});
+
+type Props = Omit<MonthProgress, 'phase'> & ReturnType<typeof meterWords> & { row: ExpenseStatus };
+
+/** An expense's bar with today's marker, over its `meterWords`. */
+export function BudgetMeter({ row, flags, left, month, today, daysInMonth }: Props) {
 	const share = row.planned > 0 ? row.actual / row.planned : Math.sign(row.actual);
 	return (
 		<>
-			{/* The key stops the bar easing from another row's width when a list reuses it. */}
 			<ProgressBar
-				key={month + row.expense.id}
+				subject={month + row.expense.id}
 				share={share}
 				tone={rowTone(row)}
 				marker={today === null ? undefined : today / daysInMonth}
 			/>
 			<Box className="flex-row items-start justify-between gap-2">
-				<FlagRow flags={statusFlags(locale, row, phase === 'past')} />
+				<FlagRow flags={flags} />
 				{row.actual !== row.planned && (
 					<Text
 						size="tiny"
 						tone={row.state === 'exceeded' ? 'over' : 'soft'}
 						className="max-w-[50%] shrink-0"
 					>
-						{leftOrOver(locale, row)}
+						{left}
 					</Text>
 				)}
 			</Box>

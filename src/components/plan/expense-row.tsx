@@ -1,28 +1,27 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
 import { expenseIcon } from '@/components/expense/expense-icon';
 import { IconDisc } from '@/components/ui/icon';
-import { Box } from '@/components/ui/primitives';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import type { ExpenseStatus } from '@/domain/expense-status';
 import { useLocale } from '@/hooks/use-locale';
 
-import { BudgetMeter, OutOf, type MonthProgress } from './budget-meter';
-import { leftOrOver, rowTone, statusFlags } from './status-words';
+import { BudgetMeter, meterWords, OutOf, type MonthProgress } from './budget-meter';
+import { rowTone } from './status-words';
 
-export function ExpenseRow({ row, ...progress }: MonthProgress & { row: ExpenseStatus }) {
+export function ExpenseRow({ row, phase, ...progress }: MonthProgress & { row: ExpenseStatus }) {
 	const locale = useLocale();
 	const { t, amount, facts } = locale;
+	const words = meterWords(locale, row, phase);
 	const label = facts(
 		row.expense.name,
 		t('common.outOf', { actual: amount(row.actual), planned: amount(row.planned) }),
-		...statusFlags(locale, row, progress.phase === 'past').map((flag) => flag.label),
-		leftOrOver(locale, row)
+		...words.flags.map((flag) => flag.label),
+		words.left
 	);
 	return (
-		<Pressable
-			role="button"
+		<Touch
 			aria-label={label}
 			onPress={() =>
 				router.navigate({ pathname: '/expense/[id]', params: { id: row.expense.id } })
@@ -37,8 +36,8 @@ export function ExpenseRow({ row, ...progress }: MonthProgress & { row: ExpenseS
 					</Text>
 					<OutOf actual={row.actual} planned={row.planned} />
 				</Box>
-				<BudgetMeter row={row} {...progress} />
+				<BudgetMeter row={row} {...words} {...progress} />
 			</Box>
-		</Pressable>
+		</Touch>
 	);
 }

@@ -7,8 +7,8 @@ import type { Flag } from './status-words';
 export function FlagRow({ flags }: { flags: Flag[] }) {
 	return (
 		<Box className="shrink flex-row flex-wrap gap-x-2">
-			{flags.map(({ label, icon, tone }) => (
-				<Box key={label} className="max-w-full flex-row items-center gap-1">
+			{flags.map(({ label, icon, tone }, index) => (
+				<Box key={index} className="max-w-full flex-row items-center gap-1">
 					<Icon name={icon} tone={tone} size={13} />
 					<Text
 						size="tiny"

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
 import { PlanGapNote } from '@/components/expense/plan-gap-note';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Box } from '@/components/ui/primitives';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Caption, Text } from '@/components/ui/text';
 import { saveSalary } from '@/db/month-plans';
 import { dayIn, daysToPayday } from '@/domain/calendar';
@@ -100,8 +99,7 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 						</Text>
 					</Box>
 					{perDay !== null && (
-						<Pressable
-							role="button"
+						<Touch
 							aria-label={facts(t('plan.safe.title'), perDay)}
 							onPress={() => router.navigate('/safe-to-spend')}
 							className="shrink rounded-xl bg-band px-3 py-1.5 active:opacity-60"
@@ -115,14 +113,13 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 								</Text>
 								<Icon name="chevron-forward" size={14} />
 							</Box>
-						</Pressable>
+						</Touch>
 					)}
 				</Box>
 			)}
 			<Box className="flex-row flex-wrap gap-x-4">
 				{plan && (
-					<Pressable
-						role="button"
+					<Touch
 						aria-label={facts(t('plan.editSalary'), amount(plan.salaryAmount))}
 						onPress={editSalary}
 						className={`${FIGURE} active:opacity-60`}
@@ -134,7 +131,7 @@ export function MonthTotals({ summary }: { summary: MonthSummary }) {
 							<Icon name="pencil" tone="brand" size={13} />
 						</Box>
 						<Text weight="semibold">{amount(plan.salaryAmount)}</Text>
-					</Pressable>
+					</Touch>
 				)}
 				<Figure label={t('plan.planned')} value={amount(summary.planned)} />
 				<Figure label={t('plan.actual')} value={amount(summary.actual)} />

@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { Pressable } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { MonthStepper } from '@/components/ui/month-stepper';
-import { Box } from '@/components/ui/primitives';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/screen';
 import { openMonth } from '@/db/budget-lines';
 import type { ExpenseStatus } from '@/domain/expense-status';
@@ -118,14 +117,13 @@ export function PlanScreen() {
 		<Screen title={t('common.tabs.plan')} actions={settings}>
 			<MonthStepper month={month} onChange={showMonth} />
 			{summary && <MonthList summary={summary} />}
-			<Pressable
-				role="button"
+			<Touch
 				aria-label={t('plan.addExpense')}
 				onPress={() => router.navigate('/edit/expense')}
 				className="absolute bottom-3 end-3 h-12 w-12 items-center justify-center rounded-full border border-brand bg-brand-wash active:opacity-60"
 			>
 				<Icon name="add" tone="brand" size={26} />
-			</Pressable>
+			</Touch>
 		</Screen>
 	);
 }

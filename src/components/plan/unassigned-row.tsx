@@ -1,7 +1,5 @@
-import { Pressable } from 'react-native';
-
 import { IconDisc } from '@/components/ui/icon';
-import { Box } from '@/components/ui/primitives';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import type { Month } from '@/domain/calendar';
 import type { Minor } from '@/domain/money';
@@ -21,8 +19,7 @@ export function UnassignedRow({
 	const { t } = locale;
 	const detail = t('transactions.count', { count });
 	return (
-		<Pressable
-			role="button"
+		<Touch
 			aria-label={locale.facts(t('plan.unassigned'), locale.amount(amount), detail)}
 			onPress={() => showTransactions({ month, expenseId: null })}
 			className="flex-row items-center gap-3 border-b border-line px-gutter py-3 active:bg-band"
@@ -35,6 +32,6 @@ export function UnassignedRow({
 				</Text>
 			</Box>
 			<Text weight="semibold">{locale.amount(amount)}</Text>
-		</Pressable>
+		</Touch>
 	);
 }

@@ -1,7 +1,8 @@
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { readAccount } from '@/db/sync-state';
@@ -20,15 +21,15 @@ const TOPICS = {
 function Topic({ name }: { name: keyof typeof TOPICS }) {
 	const { t } = useLocale();
 	return (
-		<View className="flex-row gap-3 border-b border-line px-gutter py-4">
+		<Box className="flex-row gap-3 border-b border-line px-gutter py-4">
 			<IconDisc name={TOPICS[name]} tone="brand" />
-			<View className="flex-1 gap-1">
+			<Box className="flex-1 gap-1">
 				<Text role="heading" aria-level={2} weight="semibold">
 					{t(`privacy.topics.${name}.title`)}
 				</Text>
 				<Text tone="soft">{t(`privacy.topics.${name}.message`)}</Text>
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }
 
@@ -41,7 +42,7 @@ export function YourDataScreen() {
 				<ScrollBody>
 					<Topic name={account ? 'account' : 'guest'} />
 					{!account && (
-						<View className="border-b border-line p-gutter">
+						<Box className="border-b border-line p-gutter">
 							<Notice
 								tone="caution"
 								title={t('privacy.onlyCopy.title')}
@@ -49,7 +50,7 @@ export function YourDataScreen() {
 									`privacy.onlyCopy.${Platform.OS === 'web' ? 'browser' : 'phone'}`
 								)}
 							/>
-						</View>
+						</Box>
 					)}
 					<Topic name="stored" />
 					<Topic name="messages" />

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/button';
 import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Page, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
@@ -28,7 +27,7 @@ export function RecoveryScreen({ problem, onRetry, onStartAgain }: Props) {
 	return (
 		<Page>
 			<ScrollBody>
-				<View className="items-center gap-3 px-8 pb-6 pt-28">
+				<Box className="items-center gap-3 px-8 pb-6 pt-28">
 					<IconDisc name={ICONS[problem]} tone="caution" size={72} />
 					<Text role="heading" aria-level={1} size="title" weight="bold" centred>
 						{t(`privacy.recovery.${problem}.title`)}
@@ -36,8 +35,8 @@ export function RecoveryScreen({ problem, onRetry, onStartAgain }: Props) {
 					<Text tone="soft" centred>
 						{t(`privacy.recovery.${problem}.message`)}
 					</Text>
-				</View>
-				<View className="gap-3 px-8">
+				</Box>
+				<Box className="gap-3 px-8">
 					{onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
 					{onStartAgain && (
 						<Button
@@ -46,7 +45,7 @@ export function RecoveryScreen({ problem, onRetry, onStartAgain }: Props) {
 							onPress={onStartAgain}
 						/>
 					)}
-				</View>
+				</Box>
 			</ScrollBody>
 		</Page>
 	);

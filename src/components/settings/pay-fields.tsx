@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { Field } from '@/components/ui/field';
+import { Box } from '@/components/ui/primitives';
 import { Select } from '@/components/ui/select';
 import type { UserSettings } from '@/db/users';
 import { CURRENCIES } from '@/domain/money';
@@ -24,8 +23,8 @@ export function PayFields({
 	const { t } = locale;
 	const currencies = CURRENCIES.map((value) => ({ value, label: locale.currency(value) }));
 	return (
-		<View className="flex-row flex-wrap gap-3">
-			<View className="min-w-32 flex-1">
+		<Box className="flex-row flex-wrap gap-3">
+			<Box className="min-w-32 flex-1">
 				<Field label={t('settings.currency')}>
 					<Select
 						label={t('settings.currency')}
@@ -34,8 +33,8 @@ export function PayFields({
 						onChange={(currency) => onChange({ currency })}
 					/>
 				</Field>
-			</View>
-			<View className="min-w-32 flex-1">
+			</Box>
+			<Box className="min-w-32 flex-1">
 				<Field label={t('settings.salaryDay')}>
 					<Select
 						label={t('settings.salaryDay')}
@@ -44,7 +43,7 @@ export function PayFields({
 						onChange={(salaryDay) => onChange({ salaryDay })}
 					/>
 				</Field>
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }

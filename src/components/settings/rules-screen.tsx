@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { ExpenseChooser } from '@/components/transactions/expense-chooser';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchInput } from '@/components/ui/input';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import type { MerchantRule } from '@/domain/records';
@@ -55,27 +55,26 @@ export function RulesScreen() {
 					/>
 				</EmptyState>
 			) : (
-				<View className="border-b border-line px-gutter py-3">
+				<Box className="border-b border-line px-gutter py-3">
 					<SearchInput
 						label={t('settings.searchRules')}
 						value={search}
 						onChangeText={setSearch}
 					/>
-				</View>
+				</Box>
 			)}
 			<FlashList
 				data={rules}
 				keyExtractor={(rule) => rule.id}
 				keyboardShouldPersistTaps="handled"
-				ListFooterComponent={<View className="h-16" />}
+				ListFooterComponent={<Box className="h-16" />}
 				renderItem={({ item: rule }) => {
 					const name = known?.expenses.find(
 						(expense) => expense.id === rule.expenseId
 					)?.name;
 					return (
-						<View className="flex-row items-center border-b border-line pe-1.5">
-							<Pressable
-								role="button"
+						<Box className="flex-row items-center border-b border-line pe-1.5">
+							<Touch
 								aria-label={facts(rule.merchantKey, name)}
 								onPress={() => setChanging(rule)}
 								className="min-h-14 flex-1 justify-center px-gutter py-2 active:bg-band"
@@ -86,14 +85,14 @@ export function RulesScreen() {
 								<Text size="small" tone="brand">
 									{name}
 								</Text>
-							</Pressable>
+							</Touch>
 							<IconButton
 								icon="trash-outline"
 								tone="soft"
 								label={t('settings.forget', { name: rule.merchantKey })}
 								onPress={() => act(() => forget(rule))}
 							/>
-						</View>
+						</Box>
 					);
 				}}
 			/>

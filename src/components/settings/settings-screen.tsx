@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { AccountRow } from '@/components/account/account-row';
 import { ExportRow } from '@/components/export/export-row';
@@ -10,6 +9,7 @@ import { Band } from '@/components/ui/band';
 import { ChipChoice } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { ListRow } from '@/components/ui/list-row';
+import { Box } from '@/components/ui/primitives';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
@@ -46,7 +46,7 @@ function BudgetFields() {
 			await database().write((writer) => saveSettings(writer, change));
 		});
 	return (
-		<View className="gap-4 border-b border-line p-gutter">
+		<Box className="gap-4 border-b border-line p-gutter">
 			<PayFields settings={settings} onChange={save} />
 			<Field label={t('settings.threshold')} hint={t('settings.thresholdHint')}>
 				<Select
@@ -56,7 +56,7 @@ function BudgetFields() {
 					onChange={(warnThresholdPct) => save({ warnThresholdPct })}
 				/>
 			</Field>
-		</View>
+		</Box>
 	);
 }
 
@@ -72,7 +72,7 @@ function DisplayFields() {
 		label: t(`settings.${value}`),
 	}));
 	return (
-		<View className="gap-4 p-gutter">
+		<Box className="gap-4 p-gutter">
 			<Field label={t('settings.language')}>
 				<ChipChoice
 					label={t('settings.language')}
@@ -89,7 +89,7 @@ function DisplayFields() {
 					onChange={(theme) => usePreferences.setState({ theme })}
 				/>
 			</Field>
-		</View>
+		</Box>
 	);
 }
 
@@ -120,14 +120,14 @@ export function SettingsScreen() {
 				<Band title={t('settings.sections.data')} />
 				<ExportRow />
 				<PrivacyRows />
-				<View className="gap-1 p-gutter">
+				<Box className="gap-1 p-gutter">
 					<Text size="small" tone="soft">
 						{t('common.disclaimer')}
 					</Text>
 					<Text size="small" tone="soft">
 						{t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
 					</Text>
-				</View>
+				</Box>
 			</ScrollBody>
 		</Screen>
 	);

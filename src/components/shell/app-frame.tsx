@@ -6,9 +6,10 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { useLocale } from '@/hooks/use-locale';
+import { LocaleContext } from '@/hooks/use-locale';
 import { SchemeContext } from '@/hooks/use-palette';
-import { usePreferences } from '@/store/preferences';
+import { LOCALES } from '@/i18n/locales';
+import { chosenLanguage, usePreferences } from '@/store/preferences';
 import { queries } from '@/store/queries';
 import { PALETTES } from '@/theme/palette';
 
@@ -18,7 +19,7 @@ import { ToastHost } from './toast-host';
 
 /** What every screen stands in, the ones that report a failure included. */
 export function AppFrame({ children }: { children: ReactNode }) {
-	const locale = useLocale();
+	const locale = LOCALES[usePreferences(chosenLanguage)];
 	const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 	const theme = usePreferences((preferences) => preferences.theme);
 	const scheme = theme === 'device' ? deviceScheme : theme;
@@ -27,18 +28,22 @@ export function AppFrame({ children }: { children: ReactNode }) {
 		<GestureHandlerRootView style={{ flex: 1 }}>
 			<KeyboardProvider>
 				<QueryClientProvider client={queries}>
-					<SchemeContext value={scheme}>
-						<ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}>
-							<LocaleProvider direction={locale.isRtl ? 'rtl' : 'ltr'}>
-								<Surface scheme={scheme} locale={locale}>
-									<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-									{children}
-									<ToastHost />
-									<DialogHost />
-								</Surface>
-							</LocaleProvider>
-						</ThemeProvider>
-					</SchemeContext>
+					<LocaleContext value={locale}>
+						<SchemeContext value={scheme}>
+							<ThemeProvider
+								value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
+							>
+								<LocaleProvider direction={locale.isRtl ? 'rtl' : 'ltr'}>
+									<Surface scheme={scheme} locale={locale}>
+										<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+										{children}
+										<ToastHost />
+										<DialogHost />
+									</Surface>
+								</LocaleProvider>
+							</ThemeProvider>
+						</SchemeContext>
+					</LocaleContext>
 				</QueryClientProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>

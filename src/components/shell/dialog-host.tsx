@@ -1,6 +1,7 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
 import { useDialog } from '@/store/dialog';
@@ -18,8 +19,8 @@ export function DialogHost() {
 			aria-label={question.title}
 			onRequestClose={cancel}
 		>
-			<View className="flex-1 items-center justify-center bg-scrim p-4">
-				<View className="max-h-full w-full max-w-sm overflow-hidden rounded-2xl border border-line bg-page">
+			<Box className="flex-1 items-center justify-center bg-scrim p-4">
+				<Box className="max-h-full w-full max-w-sm overflow-hidden rounded-2xl border border-line bg-page">
 					<ScrollView contentContainerClassName="gap-2 p-5 pb-3">
 						<Text role="heading" aria-level={2} size="lead" weight="semibold">
 							{question.title}
@@ -44,8 +45,8 @@ export function DialogHost() {
 							onPress={cancel}
 						/>
 					</ScrollView>
-				</View>
-			</View>
+				</Box>
+			</Box>
 		</Modal>
 	);
 }

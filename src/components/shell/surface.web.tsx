@@ -1,7 +1,7 @@
+import { Box } from '@/components/ui/primitives';
 import '@/theme/web.css';
 
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { colourVariables, PALETTES } from '@/theme/palette';
@@ -24,8 +24,8 @@ export function Surface({ scheme, locale, children }: SurfaceProps) {
 		document.title = locale.t('common.appName');
 	}, [scheme, locale]);
 	return (
-		<View className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
+		<Box className="relative w-full max-w-column flex-1 self-center overflow-hidden bg-page">
 			{children}
-		</View>
+		</Box>
 	);
 }

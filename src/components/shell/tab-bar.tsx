@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Pressable, View } from 'react-native';
 
 import { SyncBanner } from '@/components/account/sync-banner';
 import { Icon } from '@/components/ui/icon';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
@@ -49,27 +49,26 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 	return (
 		<>
 			<SyncBanner />
-			<View
+			<Box
 				role="navigation"
-				className="flex-row border-t border-line bg-page"
+				className="relative flex-row border-t border-line bg-page"
 				style={{ paddingBottom: insets.bottom }}
 			>
-				<View className="flex-1 flex-row">{tabs.slice(0, 2)}</View>
-				<Pressable
-					role="button"
+				<Box className="flex-1 flex-row">{tabs.slice(0, 2)}</Box>
+				<Touch
 					aria-label={t('common.pasteTransaction')}
 					onPress={() => router.navigate('/paste')}
 					className="-mt-4 w-14 items-center justify-end pb-1.5 active:opacity-60"
 				>
-					<View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-brand">
+					<Box className="h-[52px] w-[52px] items-center justify-center rounded-full bg-brand">
 						<Icon name="clipboard-outline" tone="page" size={24} />
-					</View>
+					</Box>
 					<Text size="tiny" weight="semibold" tone="brand" maxFontSizeMultiplier={1.15}>
 						{t('common.tabs.paste')}
 					</Text>
-				</Pressable>
-				<View className="flex-1 flex-row">{tabs.slice(2)}</View>
-			</View>
+				</Touch>
+				<Box className="flex-1 flex-row">{tabs.slice(2)}</Box>
+			</Box>
 		</>
 	);
 }

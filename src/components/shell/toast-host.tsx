@@ -1,10 +1,11 @@
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { TONE_ICONS } from '@/components/ui/notice';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { hideToast, type ToastContent } from '@/store/toast';
 
@@ -13,12 +14,12 @@ const LIFT = 136;
 
 function ToastCard({ message, detail, tone = 'good', action }: ToastContent) {
 	return (
-		<View
+		<Box
 			role="status"
 			className="min-h-12 w-11/12 flex-row items-center gap-2.5 rounded-xl border border-edge bg-band px-3.5 py-2"
 		>
 			<Icon name={TONE_ICONS[tone]} tone={tone} />
-			<View className="flex-1">
+			<Box className="flex-1">
 				<Text size="small" weight="semibold">
 					{message}
 				</Text>
@@ -27,7 +28,7 @@ function ToastCard({ message, detail, tone = 'good', action }: ToastContent) {
 						{detail}
 					</Text>
 				)}
-			</View>
+			</Box>
 			{action && (
 				<Button
 					small
@@ -40,7 +41,7 @@ function ToastCard({ message, detail, tone = 'good', action }: ToastContent) {
 					}}
 				/>
 			)}
-		</View>
+		</Box>
 	);
 }
 

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal } from 'react-native';
 
 import { expenseIcon } from '@/components/expense/expense-icon';
 import { Icon } from '@/components/ui/icon';
 import { SearchInput } from '@/components/ui/input';
 import { ListRow } from '@/components/ui/list-row';
+import { Box } from '@/components/ui/primitives';
 import { Sheet } from '@/components/ui/sheet';
 import { monthOf, type Month } from '@/domain/calendar';
 import { foldText } from '@/domain/text';
@@ -45,7 +46,7 @@ export function ExpenseChooser({ chosen, onChoose, onClose, month, newName, filt
 		onChoose(id);
 	};
 	const tick = (id: string | null) =>
-		id === chosen ? <Icon name="checkmark" tone="brand" /> : <View />;
+		id === chosen ? <Icon name="checkmark" tone="brand" /> : <Box />;
 	const title = t(creating === undefined ? 'transactions.choose' : 'expense.new');
 	return (
 		<Modal
@@ -55,7 +56,7 @@ export function ExpenseChooser({ chosen, onChoose, onClose, month, newName, filt
 			aria-label={title}
 			onRequestClose={onClose}
 		>
-			<View className="w-full max-w-column flex-1 self-center">
+			<Box className="w-full max-w-column flex-1 self-center">
 				<Sheet title={title} onCancel={onClose}>
 					{creating === undefined ? (
 						<>
@@ -64,7 +65,7 @@ export function ExpenseChooser({ chosen, onChoose, onClose, month, newName, filt
 								value={search}
 								onChangeText={setSearch}
 							/>
-							<View className="-mx-gutter -mt-3">
+							<Box className="-mx-gutter -mt-3">
 								{expenses.map((expense) => (
 									<ListRow
 										key={expense.id}
@@ -89,7 +90,7 @@ export function ExpenseChooser({ chosen, onChoose, onClose, month, newName, filt
 										onPress={() => setCreating(search)}
 									/>
 								)}
-							</View>
+							</Box>
 						</>
 					) : (
 						<NewExpenseForm
@@ -99,7 +100,7 @@ export function ExpenseChooser({ chosen, onChoose, onClose, month, newName, filt
 						/>
 					)}
 				</Sheet>
-			</View>
+			</Box>
 		</Modal>
 	);
 }

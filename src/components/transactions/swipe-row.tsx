@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, WASHES, type IconName, type WashTone } from '@/components/ui/icon';
+import { Box, Touch } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -60,13 +61,12 @@ export function SwipeRow({ label, onPress, actions, children }: Props) {
 	}
 
 	return (
-		<View className="overflow-hidden">
+		<Box className="relative overflow-hidden">
 			{open && (
-				<View className="absolute inset-0 flex-row justify-end">
+				<Box className="absolute inset-0 flex-row justify-end">
 					{actions.map(({ label: name, icon, tone, run }) => (
-						<Pressable
+						<Touch
 							key={name}
-							role="button"
 							onPress={() => {
 								settle(0);
 								run();
@@ -82,9 +82,9 @@ export function SwipeRow({ label, onPress, actions, children }: Props) {
 							>
 								{name}
 							</Text>
-						</Pressable>
+						</Touch>
 					))}
-				</View>
+				</Box>
 			)}
 			<GestureDetector gesture={pan} touchAction="pan-y">
 				<Animated.View style={sliding}>
@@ -107,6 +107,6 @@ export function SwipeRow({ label, onPress, actions, children }: Props) {
 					</Pressable>
 				</Animated.View>
 			</GestureDetector>
-		</View>
+		</Box>
 	);
 }

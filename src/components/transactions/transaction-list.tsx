@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Band } from '@/components/ui/band';
+import { Box } from '@/components/ui/primitives';
 import { readTransactionPage, type PageEnd, type TransactionFilter } from '@/db/transaction-lists';
 import { dayOf, monthOf, type Day } from '@/domain/calendar';
 import type { Transaction } from '@/domain/records';
@@ -63,7 +63,7 @@ export function TransactionList({ filter, header, empty }: Props) {
 				onEndReachedThreshold={1}
 				ListHeaderComponent={header}
 				ListEmptyComponent={loaded && empty}
-				ListFooterComponent={<View className="h-16" />}
+				ListFooterComponent={<Box className="h-16" />}
 				renderItem={({ item }) =>
 					typeof item === 'string' ? (
 						<Band title={locale.day(item, today)} />

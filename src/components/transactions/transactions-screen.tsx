@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchInput } from '@/components/ui/input';
 import { MonthStepper } from '@/components/ui/month-stepper';
+import { Box } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/screen';
 import { useLocale } from '@/hooks/use-locale';
 import { useMatchData } from '@/hooks/use-match-data';
@@ -26,8 +26,8 @@ function Filters() {
 	const expense = useMatchData()?.expenses.find(({ id }) => id === expenseId);
 	const byExpense = typeof expenseId === 'string';
 	return (
-		<View className="border-b border-line">
-			<View className="gap-2 px-gutter py-3">
+		<Box className="border-b border-line">
+			<Box className="gap-2 px-gutter py-3">
 				<SearchInput
 					label={t('transactions.search')}
 					value={search}
@@ -56,7 +56,7 @@ function Filters() {
 						}
 					/>
 				</ChipRow>
-			</View>
+			</Box>
 			{month !== undefined && (
 				<MonthStepper month={month} onChange={(next) => narrow({ month: next })} />
 			)}
@@ -68,7 +68,7 @@ function Filters() {
 					onClose={() => setChoosing(false)}
 				/>
 			)}
-		</View>
+		</Box>
 	);
 }
 

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import { alarmWords, leftOrOver } from '@/components/plan/status-words';
-import { findRow, findRows } from '@/db/rows';
+import { readRules } from '@/db/merchant-rules';
+import { findRow } from '@/db/rows';
 import { readUnassignedFrom } from '@/db/transaction-lists';
 import { saveTransactions, setTransactionDeleted, type TransactionEdit } from '@/db/transactions';
 import { alarmOf } from '@/domain/attention';
@@ -83,10 +84,8 @@ async function newLessons(edits: readonly TransactionEdit[]) {
 			expenseId ? [[merchantKey(merchant), { merchant, expenseId }]] : []
 		)
 	);
-	const rules = await database().read((db) => findRows(db, 'merchantRule', [...lessons.keys()]));
-	for (const rule of rules)
-		if (!rule.deleted && rule.expenseId === lessons.get(rule.id)?.expenseId)
-			lessons.delete(rule.id);
+	for (const rule of await database().read(readRules))
+		if (rule.expenseId === lessons.get(rule.id)?.expenseId) lessons.delete(rule.id);
 	return [...lessons.values()];
 }
 
@@ -103,8 +102,9 @@ async function record(
 	const lessons = await newLessons(edits);
 	await database().write((writer) => saveTransactions(writer, edits));
 
-	// Not awaited: the save has happened, whatever becomes of what follows.
-	void fetchMonth(month).then(
+	// The save has happened, whatever becomes of what follows. Waiting for the month means that
+	// the screen underneath is never uncovered with its old figures.
+	await fetchMonth(month).then(
 		(after) => announce(locale, edits, before, after),
 		() => toast({ message: t('common.saved') })
 	);

@@ -1,8 +1,7 @@
-import { Pressable, type PressableProps } from 'react-native';
-
 import type { Tone } from '@/theme/palette';
 
 import { Icon, type IconName } from './icon';
+import { Touch, type TouchProps } from './primitives';
 import { Text } from './text';
 
 const KINDS = {
@@ -13,7 +12,7 @@ const KINDS = {
 	danger: ['min-h-11 min-w-11', 'over'],
 } satisfies Record<string, [string, Tone]>;
 
-type Props = Omit<PressableProps, 'children'> & { label: string };
+type Props = Omit<TouchProps, 'children'> & { label: string };
 
 export function Button({
 	label,
@@ -26,8 +25,7 @@ export function Button({
 }: Props & { kind?: keyof typeof KINDS; icon?: IconName; small?: boolean; largestScale?: number }) {
 	const [shape, tone] = KINDS[kind];
 	return (
-		<Pressable
-			role="button"
+		<Touch
 			className={`max-w-full flex-row items-center justify-center gap-2 py-1.5 active:opacity-60 ${shape} ${rest.disabled ? 'opacity-40' : ''} ${className}`}
 			{...rest}
 		>
@@ -42,7 +40,7 @@ export function Button({
 			>
 				{label}
 			</Text>
-		</Pressable>
+		</Touch>
 	);
 }
 
@@ -54,13 +52,12 @@ export function IconButton({
 	...rest
 }: Props & { icon: IconName; tone?: Tone }) {
 	return (
-		<Pressable
-			role="button"
+		<Touch
 			aria-label={label}
 			className={`h-11 w-11 items-center justify-center rounded-full active:bg-line ${className}`}
 			{...rest}
 		>
 			<Icon name={icon} tone={tone} size={22} />
-		</Pressable>
+		</Touch>
 	);
 }

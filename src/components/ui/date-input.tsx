@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { use } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { toDate, toDay, type Day } from '@/domain/calendar';
 import { useLocale } from '@/hooks/use-locale';
@@ -8,6 +8,7 @@ import { SchemeContext, usePalette } from '@/hooks/use-palette';
 
 import { fieldBox, type FieldNotes } from './field';
 import { Icon } from './icon';
+import { Box, Touch } from './primitives';
 import { Text } from './text';
 
 export type DateInputProps = FieldNotes & { value: Day; onChange: (day: Day) => void };
@@ -24,19 +25,18 @@ export function DateInput({ value, onChange, ...notes }: DateInputProps) {
 
 	if (Platform.OS === 'android') {
 		return (
-			<Pressable
-				role="button"
+			<Touch
 				aria-label={facts(notes.label, fullDay(value))}
 				onPress={() => DateTimePickerAndroid.open(picker)}
 				className={`${fieldBox(notes)} active:opacity-60`}
 			>
 				<Icon name="calendar-outline" size={18} />
 				<Text>{fullDay(value)}</Text>
-			</Pressable>
+			</Touch>
 		);
 	}
 	return (
-		<View className={fieldBox(notes)}>
+		<Box className={fieldBox(notes)}>
 			<Icon name="calendar-outline" size={18} />
 			<DateTimePicker
 				{...picker}
@@ -47,6 +47,6 @@ export function DateInput({ value, onChange, ...notes }: DateInputProps) {
 				themeVariant={scheme}
 				accentColor={palette.brand}
 			/>
-		</View>
+		</Box>
 	);
 }

@@ -1,5 +1,4 @@
 import { isValid } from 'date-fns';
-import { View } from 'react-native';
 
 import { toDate } from '@/domain/calendar';
 import { useLocale } from '@/hooks/use-locale';
@@ -7,6 +6,7 @@ import { useLocale } from '@/hooks/use-locale';
 import type { DateInputProps } from './date-input';
 import { fieldBox } from './field';
 import { Icon } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 
 /**
@@ -16,9 +16,9 @@ import { Text } from './text';
 export function DateInput({ value, onChange, ...notes }: DateInputProps) {
 	const { fullDay } = useLocale();
 	return (
-		<View className={`${fieldBox(notes)} focus-within:border-brand`}>
+		<Box className={`${fieldBox(notes)} focus-within:border-brand`}>
 			<Icon name="calendar-outline" size={18} />
-			<View className="flex-1 justify-center">
+			<Box className="relative flex-1 justify-center">
 				<input
 					type="date"
 					aria-label={notes.label}
@@ -31,7 +31,7 @@ export function DateInput({ value, onChange, ...notes }: DateInputProps) {
 				<Text aria-hidden className="pointer-events-none absolute w-full peer-focus:hidden">
 					{isValid(toDate(value)) ? fullDay(value) : ''}
 				</Text>
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }

@@ -2,7 +2,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { usePalette } from '@/hooks/use-palette';
 import type { Tone } from '@/theme/palette';
 
-import { Box, Glyph, type GlyphProps } from './primitives';
+import { Box, glyph, type GlyphProps } from './primitives';
 
 export type IconName = GlyphProps['name'];
 
@@ -18,14 +18,12 @@ export function Icon({
 }) {
 	const { isRtl } = useLocale();
 	const palette = usePalette();
-	return (
-		<Glyph
-			name={name}
-			size={size}
-			color={palette[tone]}
-			mirrored={isRtl && /-(back|forward)\b/.test(name)}
-		/>
-	);
+	return glyph({
+		name,
+		size,
+		color: palette[tone],
+		mirrored: isRtl && /-(back|forward)\b/.test(name),
+	});
 }
 
 export const WASHES = {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './icon';
-import { Box } from './primitives';
+import { Box, Touch } from './primitives';
 import { Text } from './text';
 
 type Props = {
@@ -45,8 +44,8 @@ export function ListRow({ title, detail, value, icon, danger, onPress, children 
 	);
 	if (!onPress) return <Box className={ROW}>{content}</Box>;
 	return (
-		<Pressable role="button" onPress={onPress} className={`${ROW} active:bg-band`}>
+		<Touch onPress={onPress} className={`${ROW} active:bg-band`}>
 			{content}
-		</Pressable>
+		</Touch>
 	);
 }

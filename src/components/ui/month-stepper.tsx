@@ -1,12 +1,10 @@
-import { Pressable } from 'react-native';
-
 import { monthOf, shiftMonth, type Month } from '@/domain/calendar';
 import { useLocale } from '@/hooks/use-locale';
 import { useToday } from '@/hooks/use-today';
 import { haptics } from '@/services/haptics';
 
 import { IconButton } from './button';
-import { Box } from './primitives';
+import { Box, Touch } from './primitives';
 import { Text } from './text';
 
 export function MonthStepper({
@@ -38,8 +36,7 @@ export function MonthStepper({
 			{month === current ? (
 				<Box className="flex-1">{name}</Box>
 			) : (
-				<Pressable
-					role="button"
+				<Touch
 					onPress={() => show(current)}
 					className="min-h-11 flex-1 justify-center active:opacity-60"
 				>
@@ -47,7 +44,7 @@ export function MonthStepper({
 					<Text size="tiny" weight="medium" tone="brand" centred>
 						{t('common.thisMonth')}
 					</Text>
-				</Pressable>
+				</Touch>
 			)}
 			<IconButton
 				icon="chevron-forward"

@@ -1,5 +1,3 @@
-import { useReducedMotion } from 'react-native-reanimated';
-
 import { usePalette } from '@/hooks/use-palette';
 import type { Tone } from '@/theme/palette';
 
@@ -13,17 +11,22 @@ export function ProgressBar({
 	share,
 	tone,
 	marker,
+	subject,
 }: {
 	share: number;
 	tone: Tone;
 	marker?: number;
+	/** What it measures, where a list reuses it. */
+	subject?: string;
 }) {
 	const palette = usePalette();
-	const still = useReducedMotion();
 	return (
-		<Box aria-hidden className="h-2.5 justify-center">
-			<Box className="h-1.5 overflow-hidden rounded-full bg-line">
-				<Fill width={percent(share)} color={palette[tone]} duration={still ? 0 : 500} />
+		<Box
+			aria-hidden
+			className={`h-2.5 justify-center ${marker === undefined ? '' : 'relative'}`}
+		>
+			<Box className="h-1.5 rounded-full bg-line">
+				<Fill width={percent(share)} color={palette[tone]} subject={subject} />
 			</Box>
 			{marker !== undefined && (
 				<Box

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/use-editor';
@@ -8,15 +7,17 @@ import { useLocale } from '@/hooks/use-locale';
 
 import { Button, IconButton } from './button';
 import { EmptyState } from './empty-state';
+import { Box } from './primitives';
+import { Scroller } from './scroller';
 import { Text } from './text';
 
 /** A whole page, clear of the status bar. */
 export function Page({ children }: { children?: ReactNode }) {
 	const { top } = useSafeAreaInsets();
 	return (
-		<View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+		<Box role="main" className="relative flex-1 bg-page" style={{ paddingTop: top }}>
 			{children}
-		</View>
+		</Box>
 	);
 }
 
@@ -31,7 +32,7 @@ export function Screen({ title, back, actions, children }: Props) {
 	const { t } = useLocale();
 	return (
 		<Page>
-			<View
+			<Box
 				className={`min-h-14 flex-row items-center gap-1 border-b border-line pe-2 ${back ? 'ps-1.5' : 'ps-gutter'}`}
 			>
 				{back && (
@@ -49,7 +50,7 @@ export function Screen({ title, back, actions, children }: Props) {
 					{title}
 				</Text>
 				{actions}
-			</View>
+			</Box>
 			{children}
 		</Page>
 	);
@@ -59,13 +60,11 @@ export function Screen({ title, back, actions, children }: Props) {
 export function ScrollBody({ padded, children }: { padded?: boolean; children: ReactNode }) {
 	const { bottom } = useSafeAreaInsets();
 	return (
-		<ScrollView
-			tabIndex={0}
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={{ paddingBottom: bottom + 32 }}
-		>
-			<View className={padded ? 'gap-4 p-gutter' : ''}>{children}</View>
-		</ScrollView>
+		<Scroller>
+			<Box className={padded ? 'gap-4 p-gutter' : ''} style={{ paddingBottom: bottom + 40 }}>
+				{children}
+			</Box>
+		</Scroller>
 	);
 }
 

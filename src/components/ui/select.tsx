@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
 import { usePalette } from '@/hooks/use-palette';
@@ -9,6 +9,7 @@ import { FONTS } from '@/theme/fonts';
 import type { Option } from './chip';
 import { fieldBox } from './field';
 import { Icon } from './icon';
+import { Box, Touch } from './primitives';
 import { Text } from './text';
 
 type Props<Value> = {
@@ -60,11 +61,10 @@ export function Select<Value extends string | number>({
 			))}
 		</Picker>
 	);
-	if (!isWheel) return <View className={fieldBox()}>{picker}</View>;
+	if (!isWheel) return <Box className={fieldBox()}>{picker}</Box>;
 	return (
-		<View>
-			<Pressable
-				role="button"
+		<Box>
+			<Touch
 				aria-label={facts(label, chosen)}
 				aria-expanded={unfolded}
 				onPress={() => setUnfolded(!unfolded)}
@@ -72,8 +72,8 @@ export function Select<Value extends string | number>({
 			>
 				<Text className="flex-1">{chosen}</Text>
 				<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} />
-			</Pressable>
+			</Touch>
 			{unfolded && picker}
-		</View>
+		</Box>
 	);
 }

@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/use-editor';
@@ -9,7 +8,9 @@ import { hideToast } from '@/store/toast';
 
 import { Button } from './button';
 import { Notice } from './notice';
+import { Box } from './primitives';
 import { Page } from './screen';
+import { FormScroller } from './scroller';
 import { Text } from './text';
 
 /** Under this, as in a zoomed browser, the title goes below the buttons. */
@@ -42,17 +43,17 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 		</Text>
 	);
 	return (
-		<View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 border-b border-line px-gutter">
-			<View className="min-w-16 items-start">
+		<Box className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 border-b border-line px-gutter">
+			<Box className="min-w-16 items-start">
 				<Button
 					kind="quiet"
 					largestScale={1.4}
 					label={t(onSave ? 'common.cancel' : 'common.close')}
 					onPress={() => onCancel()}
 				/>
-			</View>
+			</Box>
 			{!narrow && heading}
-			<View className="min-w-16 items-end">
+			<Box className="min-w-16 items-end">
 				{onSave && (
 					<Button
 						kind="link"
@@ -61,9 +62,9 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 						onPress={() => onSave()}
 					/>
 				)}
-			</View>
+			</Box>
 			{narrow && heading}
-		</View>
+		</Box>
 	);
 }
 
@@ -71,23 +72,20 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 export function SaveFailure() {
 	const { t } = useLocale();
 	return (
-		<View className="px-gutter pt-3">
+		<Box className="px-gutter pt-3">
 			<Notice tone="over" message={t('common.saveFailed')} />
-		</View>
+		</Box>
 	);
 }
 
-/** A form's fields. The focused one stays above the keyboard. */
 function SheetBody({ children }: { children: ReactNode }) {
 	const { bottom } = useSafeAreaInsets();
 	return (
-		<KeyboardAwareScrollView
-			bottomOffset={48}
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={{ paddingBottom: bottom + 24 }}
-		>
-			<View className="gap-5 p-gutter">{children}</View>
-		</KeyboardAwareScrollView>
+		<FormScroller>
+			<Box className="gap-5 p-gutter" style={{ paddingBottom: bottom + 42 }}>
+				{children}
+			</Box>
+		</FormScroller>
 	);
 }
 

@@ -1,6 +1,6 @@
 import type { Tone } from '@/theme/palette';
 
-import { Words, type WordsProps } from './primitives';
+import { words, type WordsProps } from './primitives';
 
 // Tailwind only finds class names that are written out whole.
 const SIZES = {
@@ -48,7 +48,7 @@ export function Text({
 	...rest
 }: Props) {
 	const look = `${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${centred ? 'text-center' : SIDES[align]}`;
-	return <Words className={`${look} ${className}`} {...rest} />;
+	return words({ className: `${look} ${className}`, ...rest });
 }
 
 /** The small capitals of bands and field labels. */
