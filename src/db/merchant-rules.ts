@@ -4,14 +4,23 @@ import { merchantKey } from '@/domain/match/merchant-key';
 import type { MerchantRule, Transaction } from '@/domain/records';
 
 import { keptRead } from './kept-reads';
-import { isLive, selectRows, type Sql } from './rows';
+import { builtOnce, isLive, syncedColumns, type Sql } from './rows';
 import { merchantRules } from './schema';
 import type { Writer } from './writer';
 
-export function readRules(db: Sql): Promise<readonly MerchantRule[]> {
+const rulesInUse = builtOnce((db) => {
 	const hasExpense = sql`${merchantRules.expenseId} in (select id from expenses where not deleted)`;
-	return keptRead(db, 'rules', ['merchantRule', 'expense'], () =>
-		selectRows(db, 'merchantRule', and(isLive(merchantRules), hasExpense))
+	return syncedColumns(db, 'merchantRule')
+		.where(and(isLive(merchantRules), hasExpense))
+		.prepare();
+});
+
+export function readRules(db: Sql): Promise<readonly MerchantRule[]> {
+	return keptRead(
+		db,
+		'rules',
+		['merchantRule', 'expense'],
+		() => rulesInUse(db).all() as Promise<MerchantRule[]>
 	);
 }
 

@@ -10,15 +10,26 @@ import { pendingOps, syncState } from './schema';
 /** A row as an edit gives it: the writer stamps it, and it is live unless it says otherwise. */
 export type Draft<E extends Entity> = Omit<Row<E>, 'updatedAt' | 'deleted'> & { deleted?: boolean };
 
+const monthSource = (row: Row) =>
+	'occurredAt' in row ? (`transaction ${monthOf(row.occurredAt)}` as const) : [];
+
 /** The one way that rows change. It lives for one transaction. */
 export class Writer {
 	readonly changed = new Set<Entity>();
+	/** Ids made here and not yet stored, which there is no need to look up. */
+	private readonly unused = new Set<string>();
 
 	constructor(
 		readonly sql: Sql,
 		readonly now: Date,
-		readonly newId: () => string
+		private readonly randomId: () => string
 	) {}
+
+	newId(): string {
+		const id = this.randomId();
+		this.unused.add(id);
+		return id;
+	}
 
 	/** An edit. Its stamp exceeds that of the row it replaces, even when this clock is slow. */
 	async save<E extends Entity>(entity: E, drafts: readonly Draft<E>[]): Promise<void> {
@@ -77,17 +88,12 @@ export class Writer {
 		rows: readonly Row[],
 		replaced?: Map<string, Row>
 	): Promise<void> {
-		const touched = entity === 'transaction' && replaced && [...rows, ...replaced.values()];
+		const inMonths = entity === 'transaction' && replaced;
 		forgetReads(
 			this.sql,
-			touched
-				? touched.flatMap((row) =>
-						'occurredAt' in row
-							? (`transaction ${monthOf(row.occurredAt)}` as const)
-							: []
-					)
-				: [entity]
+			inMonths ? [...rows, ...replaced.values()].flatMap(monthSource) : [entity]
 		);
+		for (const row of rows) this.unused.delete(row.id);
 		await storeRows(this.sql, entity, rows);
 		this.changed.add(entity);
 	}
@@ -96,12 +102,8 @@ export class Writer {
 		entity: Entity,
 		rows: readonly { id: string }[]
 	): Promise<Map<string, Row>> {
-		if (rows.length === 0) return new Map();
-		const found = await findRows(
-			this.sql,
-			entity,
-			rows.map((row) => row.id)
-		);
+		const ids = rows.map((row) => row.id).filter((id) => !this.unused.has(id));
+		const found = ids.length > 0 ? await findRows(this.sql, entity, ids) : [];
 		return new Map(found.map((row) => [row.id, row]));
 	}
 }

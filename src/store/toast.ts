@@ -1,4 +1,3 @@
-import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -9,15 +8,19 @@ export type ToastContent = {
 	action?: { label: string; onPress: () => void };
 };
 
+let waiting = 0;
+
 export function toast(content: ToastContent): void {
 	const needsReading = content.action ?? content.detail ?? content.tone === 'over';
+	cancelAnimationFrame(waiting);
 	// The screen that it reports on is drawn first.
-	startTransition(() =>
+	waiting = requestAnimationFrame(() =>
 		Toast.show({ type: 'notice', props: content, visibilityTime: needsReading ? 8000 : 3000 })
 	);
 	AccessibilityInfo.announceForAccessibility([content.message, content.detail].join('\n'));
 }
 
 export function hideToast(): void {
+	cancelAnimationFrame(waiting);
 	Toast.hide();
 }

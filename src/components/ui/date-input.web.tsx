@@ -26,7 +26,7 @@ export function DateInput({ value, onChange, ...notes }: DateInputProps) {
 					value={value}
 					onChange={(event) => onChange(event.target.value)}
 					onClick={(event) => event.currentTarget.showPicker()}
-					className="peer h-11 w-full bg-transparent font-regular text-body text-ink opacity-0 outline-none focus:opacity-100"
+					className="peer h-11 w-full bg-transparent font-regular text-body text-ink outline-none [content-visibility:hidden] focus:[content-visibility:visible]"
 				/>
 				<Text aria-hidden className="pointer-events-none absolute w-full peer-focus:hidden">
 					{isValid(toDate(value)) ? fullDay(value) : ''}
