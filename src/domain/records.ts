@@ -3,6 +3,9 @@ import { z } from 'zod';
 import type { Month } from './calendar';
 import { CURRENCIES, MAX_AMOUNT } from './money';
 
+// zod would compile schemas with `eval`, which the web build's content security policy forbids.
+z.config({ jitless: true });
+
 export const NAME_LIMIT = 60;
 export const NOTES_LIMIT = 500;
 export const LAST_SALARY_DAY = 28;
