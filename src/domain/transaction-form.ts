@@ -31,7 +31,7 @@ const buildForm = (currency: Currency) => {
 };
 const forms: Partial<Record<Currency, ReturnType<typeof buildForm>>> = {};
 
-/** Built once: zod compiles a schema when it is first used, and this one is used at every key. */
+/** Built once, since it is used at every key. */
 export const transactionForm = (currency: Currency) => (forms[currency] ??= buildForm(currency));
 
 export type TransactionValues = z.input<ReturnType<typeof transactionForm>>;

@@ -1,11 +1,12 @@
 import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { haptics } from '@/services/haptics';
 import { confirm } from '@/store/dialog';
+import { leaveScreen } from '@/store/leaving';
 
 import { useLocale } from './use-locale';
 
@@ -25,6 +26,7 @@ export type Editor = ReturnType<typeof useEditor>;
 export function useEditor(dirty: boolean, close?: () => void) {
 	const { t } = useLocale();
 	const navigation = useNavigation();
+	const route = useRoute();
 	// It stays `done` while the screen slides away, when a second tap can still land.
 	const phase = useRef<'editing' | 'saving' | 'done'>('editing');
 	const [failed, setFailed] = useState(false);
@@ -43,8 +45,8 @@ export function useEditor(dirty: boolean, close?: () => void) {
 		discarding(phase.current !== 'done', () => navigation.dispatch(data.action))
 	);
 
-	// The router would queue the step, and draw once more before taking it.
-	const stepBack = () => (navigation.canGoBack() ? navigation.goBack() : goBack());
+	const stepBack = () =>
+		navigation.canGoBack() ? leaveScreen(route.key, () => navigation.goBack()) : goBack();
 
 	function finish(work: Work, leave = close ?? stepBack): void {
 		if (phase.current !== 'editing') return;

@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useId } from 'react';
 
 import { readMonth } from '@/db/month-records';
@@ -10,6 +9,7 @@ import { useClock } from '@/store/clock';
 import { useDatabase } from '@/store/database';
 import { queries } from '@/store/queries';
 
+import { useIsShown } from './use-is-shown';
 import { readOptions } from './use-read';
 import { useSettings } from './use-settings';
 import { useToday } from './use-today';
@@ -25,7 +25,7 @@ const monthOptions = (month: Month, today: Day, thresholdPct: number) =>
 /** While another month loads this is still the last one, so read its own `month`. */
 export function useMonth(month: Month): OpenableMonth | undefined {
 	const options = monthOptions(month, useToday(), useSettings().warnThresholdPct);
-	return useQuery({ ...options, subscribed: useIsFocused(), placeholderData: keepPreviousData })
+	return useQuery({ ...options, subscribed: useIsShown(), placeholderData: keepPreviousData })
 		.data;
 }
 

@@ -1,9 +1,10 @@
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useId } from 'react';
 
 import type { Sql } from '@/db/rows';
 import { database } from '@/store/database';
+
+import { useIsShown } from './use-is-shown';
 
 type Reader<T> = (db: Sql) => Promise<T>;
 
@@ -17,7 +18,7 @@ export const readOptions = <T>(queryKey: QueryKey, read: Reader<T>) => ({
  * that the read depends on. Undefined only until the first answer.
  */
 export function useRead<T>(key: QueryKey, read: Reader<T>): T | undefined {
-	const subscribed = useIsFocused();
+	const subscribed = useIsShown();
 	return useQuery({ ...readOptions(key, read), subscribed, placeholderData: keepPreviousData })
 		.data;
 }

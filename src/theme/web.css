@@ -41,7 +41,7 @@ button.box {
 }
 
 /* A covered screen or tab keeps its layout, so that going back does not lay out its lists again. */
-.layer[aria-hidden='true'],
+.covered,
 [aria-hidden='true'][style*='display: none'] {
 	display: flex !important;
 	content-visibility: hidden;

@@ -104,16 +104,15 @@ function PasteFlow({ known }: { known: MatchData }) {
 	);
 
 	if (!isBurst) {
-		const saveOne = (unassigned: boolean) =>
-			entry &&
-			editor.submit(form, (values) =>
-				saveReview([
-					{
-						reading: entry.reading,
-						values: unassigned ? { ...values, expenseId: null } : values,
-					},
-				])
+		const saveOne = (unassigned: boolean) => {
+			const values = schema.safeParse(form.getValues()).data;
+			// Submitting draws every field again, so it is left to do so only for their errors.
+			if (!values || !entry) return void form.handleSubmit(() => {})();
+			const expenseId = unassigned ? null : values.expenseId;
+			editor.finish(() =>
+				saveReview([{ reading: entry.reading, values: { ...values, expenseId } }])
 			);
+		};
 		return (
 			<Sheet
 				title={t('paste.title')}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { IconButton } from '@/components/ui/button';
@@ -26,6 +27,9 @@ import { ExpenseRow } from './expense-row';
 import { MonthOutcome } from './month-outcome';
 import { MonthTotals } from './month-totals';
 import { UnassignedRow } from './unassigned-row';
+
+/** How far past the screen rows are drawn. A browser draws them before it shows a new month. */
+const DRAW_DISTANCE = Platform.OS === 'web' ? 60 : 250;
 
 type Group = { type: ExpenseType; actual: number; planned: number };
 type Item = Group | ExpenseStatus;
@@ -59,7 +63,7 @@ function MonthList({ summary }: { summary: MonthSummary }) {
 		<FlashList
 			data={grouped(summary.rows)}
 			keyExtractor={(item) => ('type' in item ? item.type : item.expense.id)}
-			drawDistance={120}
+			drawDistance={DRAW_DISTANCE}
 			getItemType={(item) => ('type' in item ? 'band' : 'row')}
 			maintainVisibleContentPosition={{ disabled: true }}
 			renderItem={({ item }) =>
