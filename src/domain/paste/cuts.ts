@@ -56,7 +56,7 @@ export function stretch(tokens: Token[], index: number): Token[] {
 	return tokens.slice(index, end);
 }
 
-function isField(tokens: Token[], index: number): boolean {
+export function isField(tokens: Token[], index: number): boolean {
 	const [first, second] = [tokens[index], tokens[index + 1]];
 	// `From HSBC: …` and `Amount of SAR 50 was…` only look like fields.
 	if (is(first, 'from') && tokens[index + 2]?.key === ':') return false;
@@ -70,7 +70,7 @@ function isField(tokens: Token[], index: number): boolean {
 	return isAny(first, FIELD_LABELS) && !isAny(first, OPENERS) && !is(first, 'smallPrint');
 }
 
-function opensMessage(tokens: Token[], index: number): boolean {
+export function opensMessage(tokens: Token[], index: number): boolean {
 	if (isField(tokens, index)) return false;
 	const words = stretch(tokens, index);
 	if (words.some((_, offset) => givesCode(tokens, index + offset))) return true;

@@ -42,8 +42,17 @@ function namesParty(tokens: Token[], index: number): boolean {
 	return !!value && !value.money && !isAny(value, ['yours', 'account', 'amount']);
 }
 
+/** Drops the paragraphs that hold no sum before a code or a decline: their dates are not its own. */
+function withoutEarlierNews(part: Token[]): Token[] {
+	const first = part.findIndex(
+		(token, index) => isSum(token) || is(token, 'declined') || givesCode(part, index)
+	);
+	if (!part[first] || isSum(part[first])) return part;
+	return part.slice(part.slice(0, first).findLastIndex(({ type }) => type === 'gap') + 1);
+}
+
 export function describe(tokens: Token[], from: number, to: number, home: string): Part {
-	const part = tokens.slice(from, Math.min(to, from + REACH));
+	const part = withoutEarlierNews(tokens.slice(from, Math.min(to, from + REACH)));
 	const said = part.filter(({ aside }) => !aside);
 	const sums = part.filter(isSum);
 	const last = part.at(endsLine(part.at(-1)) ? -2 : -1);

@@ -12,6 +12,8 @@ import type { Reading } from './reading';
 import { scan } from './scan';
 import { markStops } from './sentences';
 import { joinDates } from './spelled-dates';
+import { splitStrays } from './strays';
+import type { Token } from './token';
 
 export const PASTE_LIMITS = { characters: 100_000, messages: 200 };
 
@@ -32,14 +34,18 @@ export function readPaste(
 	const tidy = tidyParagraphs(
 		text.replace(RARE_LINE_END, '\n').replace(JOINER_OUTSIDE_EMOJI, '')
 	);
-	const messages = splitChat(tidy).flatMap((post) =>
-		splitBurst(tokenise(post, homeCurrency), homeCurrency, PASTE_LIMITS.messages).map(
-			(tokens) => ({ post, tokens })
-		)
-	);
-	if (messages.length > PASTE_LIMITS.messages) return { refused: 'messages' };
 	const days = toDays(now);
-	return {
-		readings: messages.map(({ post, tokens }) => readMessage(post, tokens, days, homeCurrency)),
-	};
+	const readings: Reading[] = [];
+	for (const post of splitChat(tidy)) {
+		const read = (tokens: Token[]) => readMessage(post, tokens, days, homeCurrency);
+		const messages = splitBurst(
+			tokenise(post, homeCurrency),
+			homeCurrency,
+			PASTE_LIMITS.messages
+		);
+		if (readings.length + messages.length > PASTE_LIMITS.messages)
+			return { refused: 'messages' };
+		readings.push(...messages.flatMap((message) => splitStrays(message, read)).map(read));
+	}
+	return readings.length > PASTE_LIMITS.messages ? { refused: 'messages' } : { readings };
 }

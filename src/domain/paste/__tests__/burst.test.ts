@@ -62,6 +62,32 @@ test('a code with no amount stands apart from its neighbours', () => {
 	}
 });
 
+describe.each([
+	'عزيزنا العميل، تم تسجيل الدخول إلى التطبيق من جهاز جديد في 2027-01-04 10:00',
+	'تمت إضافة مستفيد جديد: متجر الأرز\nفي: 2027-01-04 10:00',
+	'عرض خاص! احصل على خصم 20% عند استخدام بطاقتك في متاجر مختارة. للمزيد زر موقعنا',
+	'Dear customer, our branches will be closed on Thursday for the holiday.',
+	'Beneficiary Dune Trading has been added successfully to your list.',
+	'تم تغيير حد الشراء اليومي لبطاقتك إلى 20,000 ريال',
+	'Enjoy 0% instalments on purchases above SAR 1,000 at Dune until 31/01/2027',
+	'Your card statement is ready. Total due SAR 2,340.50, minimum due SAR 117, due date 25/01/2027.',
+])('news that moves no money: %j', (news) => {
+	const moved = (text) =>
+		readAll(text)
+			.filter(({ kind }) => ['spend', 'refund', 'income'].includes(kind))
+			.map(({ kind, amount, merchant, date }) => ({ kind, amount, merchant, date }));
+
+	test('changes nothing in the messages around it', () => {
+		const neighbours = ['', 'Purchase SAR 50 at Cedar', ...MESSAGES];
+		for (const first of neighbours) {
+			for (const second of neighbours) {
+				const text = [first, news, second].join('\n\n');
+				expect(moved(text), text).toEqual([...moved(first), ...moved(second)]);
+			}
+		}
+	});
+});
+
 describe('one message stays whole', () => {
 	const fields = (text) => ({ ...read(text), text: '', marks: {} });
 
@@ -71,6 +97,16 @@ describe('one message stays whole', () => {
 			fields(text)
 		);
 		expect(fields(`${text}\nقسط مشترياتك فوق 1000 ريال بدون أرباح`)).toEqual(fields(text));
+	});
+
+	test.each([
+		'Dear customer, thank you for banking with us today.\n\nPurchase SAR 50 at Cedar on 2027-01-04',
+		'On 2027-01-04 your card 4410 was used as shown below\n\nPurchase SAR 50 at Cedar',
+		'Purchase SAR 50 at Cedar\n\nThe transaction was made online on 2027-01-04',
+	])('with a sentence of its own apart: %j', (text) => {
+		expect(readAll(text)).toMatchObject([
+			{ kind: 'spend', merchant: 'Cedar', date: '2027-01-04' },
+		]);
 	});
 
 	test.each([

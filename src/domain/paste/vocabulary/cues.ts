@@ -72,6 +72,9 @@ export const CUES = {
 		كشف حساب, كشف الحساب, تذكير, نذكرك, نذكركم, سيتم, سوف, يستحق, تستحق, مستحقة, صدرت, صدور,
 		إصدار فاتورة, طلب تحويل, طلب دفع, يرجى سداد, نرجو سداد, لتأكيد, لإتمام, لإكمال,
 		آخر موعد, فاتورتك لشهر, دفعة قادمة, دفعتك القادمة`,
+	/** About the account itself. */
+	housekeeping: `login, logged in, sign-in, signed in, activated, updated, changed, registered,
+		تسجيل دخول, تسجيل الدخول, تفعيل, تحديث, تغيير, تعديل`,
 	advert: `offer, offers, win, enjoy, get, earn, save, up to, upto, off your, apply, t&c,
 		t&cs, terms, promo, promo code, use code, shop now, pay with, spend, eligible,
 		pre-approved, chance, exclusive, unsubscribe, starting from, %, or more, interest free,

@@ -93,7 +93,7 @@ export const LABELS = {
 		have been, today, yesterday, posted, due to, because, wasn't,
 		تم, تمت, بنجاح, ناجحة, وذلك, علما, بسبب, لعدم, لانتهاء, لتجاوز, نظرا`,
 	greeting: `dear, hi, hello, alert, notification,
-		عزيزي, عزيزتي, عميلنا, مرحبا, هلا, إشعار, تنبيه`,
+		عزيزي, عزيزتي, عزيزنا, عميلنا, مرحبا, هلا, إشعار, تنبيه`,
 	/** The rest of the sentence is the bank's small print. */
 	smallPrint: `if, not you, not u, call, contact, sms block, to block, to dispute,
 		to report, to stop, for help, for assistance, for more, for details, for queries,
