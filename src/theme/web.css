@@ -19,6 +19,12 @@ button.box {
 	overflow-wrap: break-word;
 }
 
+/* Arabic tails hang below the line, where a line limit would cut them off. */
+.words:is(.truncate, .line-clamp-2, .line-clamp-3) {
+	padding-bottom: 0.12em;
+	margin-bottom: -0.12em;
+}
+
 .glyph {
 	flex-shrink: 0;
 	font-family: ionicons;

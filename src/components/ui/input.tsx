@@ -48,7 +48,7 @@ export function Input({
 					setFocused(false);
 					onBlur?.(event);
 				}}
-				className={`min-h-11 w-0 flex-1 py-2.5 text-ink web:outline-none ${type} ${className}`}
+				className={`min-h-11 w-0 flex-1 py-2.5 web:py-1.5 text-ink web:leading-[1.7] web:outline-none ${type} ${className}`}
 				// Unlike a Text, an input's sides do not swap in Arabic.
 				style={{
 					textAlign: isRtl ? 'right' : 'left',

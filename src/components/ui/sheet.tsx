@@ -43,7 +43,7 @@ export function SheetHeader({ title, onCancel = goBack, onSave, saveLabel }: Hea
 		</Text>
 	);
 	return (
-		<Box className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 border-b border-line px-gutter">
+		<Box className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-2 border-b border-line px-gutter">
 			<Box className="min-w-16 items-start">
 				<Button
 					kind="quiet"

@@ -93,7 +93,7 @@ export const expense = bilingual(
 		notes: 'ملاحظات (اختياري)',
 		again: 'أو أضف بندًا سابقًا',
 		duplicate: 'في هذا الشهر بند بالاسم نفسه.',
-		gapLeft: 'يبقى {{amount}} من راتبك خارج الخطة.',
+		gapLeft: 'يبقى من راتبك {{amount}} بلا توزيع.',
 		gapNone: 'راتبك كله ضمن الخطة.',
 		archive: 'أرشفة',
 		archiveHint: 'يبقى سجله، ولا يُضاف إلى الأشهر القادمة.',

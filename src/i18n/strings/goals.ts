@@ -57,9 +57,9 @@ export const goals = bilingual(
 		unnamed: 'مصروف محذوف',
 		empty: {
 			title: 'لا توجد أهداف بعد',
-			message: 'اختر مصروفًا وقدّر رأس المال الذي قد تغطيه عوائده كل شهر.',
+			message: 'اختر بندًا وقدّر رأس المال الذي قد تغطيه عوائده كل شهر.',
 		},
-		needsExpense: 'الهدف يغطي مصروفًا، فأضف مصروفًا أولًا.',
+		needsExpense: 'الهدف يغطي بندًا من مصروفاتك، فأضف بندًا أولًا.',
 		addExpense: 'إضافة مصروف',
 		section: { active: 'النشطة', achieved: 'المحقَّقة', archived: 'المؤرشفة' },
 		achieved: 'تحقّق',
@@ -95,6 +95,6 @@ export const goals = bilingual(
 		archive: 'أرشفة الهدف',
 		archivedNotice: 'تمت أرشفة الهدف، ومساهماته محفوظة.',
 		unarchive: 'إلغاء أرشفة الهدف',
-		expenseDeleted: 'حُذف مصروف هذا الهدف. لاستئنافه عدّله واختر مصروفًا آخر.',
+		expenseDeleted: 'حُذف بند هذا الهدف. لاستئنافه عدّله واختر بندًا آخر.',
 	}
 );

@@ -90,7 +90,7 @@ export const plan = bilingual(
 		salaryTitle: 'راتب {{month}}',
 		salaryDate: 'تاريخ الإيداع',
 		addExpense: 'إضافة بند',
-		unplanned: '{{amount}} خارج الخطة',
+		unplanned: '{{amount}} بلا توزيع',
 		payday: 'الراتب اليوم',
 		daysToPayday_zero: 'الراتب اليوم',
 		daysToPayday_one: 'الراتب غدًا',
