@@ -31,7 +31,9 @@ export function GoalsScreen() {
 	return (
 		<Screen
 			title={t('common.tabs.goals')}
-			actions={<IconButton icon="add" label={t('goals.add')} onPress={newGoal} />}
+			actions={
+				<IconButton icon="add" tone="brand" label={t('goals.add')} onPress={newGoal} />
+			}
 		>
 			{goals && (
 				<ScrollBody>

@@ -7,6 +7,7 @@ import { Box, Touch } from '@/components/ui/primitives';
 import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/use-locale';
+import { dropLinkedFilter } from '@/store/transaction-filter';
 
 const TABS = [
 	{ route: 'index', label: 'plan', icon: 'wallet' },
@@ -28,7 +29,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 				role="link"
 				aria-current={current ? 'page' : undefined}
 				accessibilityState={{ selected: current }}
-				onPress={() => navigation.navigate(route)}
+				onPress={() => {
+					if (route === 'transactions') dropLinkedFilter();
+					navigation.navigate(route);
+				}}
 				className={`${SLOT} ${route === 'transactions' ? 'basis-20' : 'basis-14'}`}
 			>
 				<Icon name={current ? icon : `${icon}-outline`} tone={tone} size={23} />

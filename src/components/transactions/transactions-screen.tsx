@@ -85,8 +85,12 @@ export function TransactionsScreen() {
 			onPress={() => router.navigate('/edit/transaction')}
 		/>
 	);
+	const allAssigned = filter.expenseId === null && !filter.search;
 	const empty = filtered ? (
-		<EmptyState icon="search-outline" title={t('transactions.noMatch')}>
+		<EmptyState
+			icon={allAssigned ? 'checkmark-done' : 'search-outline'}
+			title={t(allAssigned ? 'transactions.allAssigned' : 'transactions.noMatch')}
+		>
 			<Button
 				kind="secondary"
 				label={t('transactions.clear')}

@@ -74,7 +74,10 @@ function announce(
 		});
 	}
 	const [only] = touched.length === 1 ? touched : [];
-	toast({ message: facts(saved, only?.expense.name, only && leftOrOver(locale, only)) });
+	toast({
+		tone: only?.state === 'exceeded' ? 'caution' : 'good',
+		message: facts(saved, only?.expense.name, only && leftOrOver(locale, only)),
+	});
 }
 
 /** The assignments that are about to teach something new, one for each merchant. */
