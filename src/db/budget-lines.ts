@@ -5,7 +5,7 @@ import type { Minor } from '@/domain/money';
 import { budgetLineId, type BudgetLine } from '@/domain/records';
 import { copiesDue } from '@/domain/recurring';
 
-import { keptRead } from './kept-reads';
+import { keptRead, until } from './kept-reads';
 import { findRow, isLive, selectRows, type Sql } from './rows';
 import { budgetLines } from './schema';
 import type { Writer } from './writer';
@@ -26,7 +26,7 @@ export async function readLines(db: Sql, month: Month, current: Month) {
 	const { stored, sources } = await keptRead(
 		db,
 		`lines ${month}`,
-		['budgetLine', 'expense'],
+		until('budgetLine', 'expense'),
 		async () => ({
 			stored: await selectRows(db, 'budgetLine', eq(budgetLines.month, month)),
 			sources: await selectRows(db, 'budgetLine', latestLinesBefore(month)),
@@ -53,7 +53,7 @@ export function readExpenseLines(
 /** Copies the recurring budgets into a month. */
 export async function openMonth(writer: Writer, month: Month): Promise<void> {
 	const { copies } = await readLines(writer.sql, month, currentMonth(writer));
-	await writer.saveStamped('budgetLine', copies);
+	writer.saveStamped('budgetLine', copies);
 }
 
 /** Brings the untouched copies of future months into step with what they were copied from. */

@@ -20,16 +20,3 @@ export function withStorageErrors(connection: Connection): Connection {
 		close: () => connection.close().catch(fail),
 	};
 }
-
-export async function inTransaction<T>(connection: Connection, work: () => Promise<T>): Promise<T> {
-	await connection.exec('BEGIN IMMEDIATE');
-	try {
-		const result = await work();
-		await connection.exec('COMMIT');
-		return result;
-	} catch (error) {
-		// After a full disk SQLite has rolled back by itself, and a second rollback fails.
-		await connection.exec('ROLLBACK').catch(() => {});
-		throw error;
-	}
-}

@@ -2,11 +2,12 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import { ENTITIES, type Entity } from '@/domain/records';
 
-import { inTransaction, withStorageErrors, type Connection } from './connection';
+import { withStorageErrors, type Connection } from './connection';
 import { forgetReads } from './kept-reads';
 import { migrate } from './migrate';
 import type { Sql } from './rows';
 import { withoutValues } from './storage-error';
+import { STAGING_VIEW, Transactor } from './transactor';
 import { Writer } from './writer';
 
 type Environment = { now: () => Date; newId: () => string };
@@ -48,7 +49,7 @@ export class Database {
 	private readonly sql: Sql;
 
 	private constructor(
-		private readonly connection: Connection,
+		private readonly connection: Transactor,
 		private readonly environment: Environment
 	) {
 		this.sql = drizzle(
@@ -67,11 +68,12 @@ export class Database {
 		migrations: readonly string[],
 		environment: Environment
 	): Promise<Database> {
-		const connection = withStorageErrors(driver);
+		const connection = new Transactor(withStorageErrors(driver));
 		try {
 			await connection.exec(SAFETY_SETTINGS);
 			await migrate(connection, migrations);
 			await checkTableEnds(connection);
+			await connection.exec(STAGING_VIEW);
 		} catch (error) {
 			await connection.close().catch(() => {});
 			throw error;
@@ -86,9 +88,12 @@ export class Database {
 	/** One user action: all of it is committed, or none. */
 	write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
 		return this.takeTurn(async () => {
-			const writer = new Writer(this.sql, this.environment.now(), this.environment.newId);
-			const result = await inTransaction(this.connection, () => work(writer));
-			for (const listener of this.listeners) listener(writer.changed);
+			const { now, newId } = this.environment;
+			const [result, changed] = await this.connection.transact(async (stage) => {
+				const writer = new Writer(this.sql, now(), newId, stage);
+				return [await work(writer), writer.changed] as const;
+			});
+			for (const listener of this.listeners) listener(changed);
 			return result;
 		});
 	}

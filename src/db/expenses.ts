@@ -4,14 +4,14 @@ import type { Minor } from '@/domain/money';
 import type { Expense } from '@/domain/records';
 
 import { refreshFutureMonths, setBudget } from './budget-lines';
-import { keptRead } from './kept-reads';
+import { keptRead, until } from './kept-reads';
 import { findRow, isLive, selectRows, type Sql } from './rows';
 import { expenses } from './schema';
 import type { Writer } from './writer';
 
 /** Archived ones too, by name. */
 export function readExpenses(db: Sql): Promise<readonly Expense[]> {
-	return keptRead(db, 'expenses', ['expense'], async () => {
+	return keptRead(db, 'expenses', until('expense'), async () => {
 		const rows = await selectRows(db, 'expense', isLive(expenses));
 		return rows.sort((one, other) =>
 			one.name.toLowerCase() < other.name.toLowerCase() ? -1 : 1

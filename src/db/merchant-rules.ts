@@ -1,31 +1,30 @@
-import { and, sql } from 'drizzle-orm';
-
 import { merchantKey } from '@/domain/match/merchant-key';
 import type { MerchantRule, Transaction } from '@/domain/records';
 
-import { keptRead } from './kept-reads';
-import { builtOnce, isLive, syncedColumns, type Sql } from './rows';
-import { merchantRules } from './schema';
+import { readExpenses } from './expenses';
+import { keptRead, type Follow } from './kept-reads';
+import { selectRows, type Sql } from './rows';
 import type { Writer } from './writer';
 
-const rulesInUse = builtOnce((db) => {
-	const hasExpense = sql`${merchantRules.expenseId} in (select id from expenses where not deleted)`;
-	return syncedColumns(db, 'merchantRule')
-		.where(and(isLive(merchantRules), hasExpense))
-		.prepare();
-});
+const followRules: Follow<MerchantRule[]> = (rules, change) => {
+	if (change.entity !== 'merchantRule') return rules;
+	const written = new Set(change.rows.map((rule) => rule.id));
+	return [...rules.filter((rule) => !written.has(rule.id)), ...change.rows];
+};
 
-export function readRules(db: Sql): Promise<readonly MerchantRule[]> {
-	return keptRead(
-		db,
-		'rules',
-		['merchantRule', 'expense'],
-		() => rulesInUse(db).all() as Promise<MerchantRule[]>
+/** Deleted ones too. */
+const readAllRules = (db: Sql) =>
+	keptRead(db, 'rules', followRules, () => selectRows(db, 'merchantRule'));
+
+export async function readRules(db: Sql): Promise<readonly MerchantRule[]> {
+	const expenseIds = new Set((await readExpenses(db)).map((expense) => expense.id));
+	return (await readAllRules(db)).filter(
+		(rule) => !rule.deleted && expenseIds.has(rule.expenseId)
 	);
 }
 
 /** Every assignment teaches its merchant's rule, and the last one wins. */
-export function learnRules(
+export async function learnRules(
 	writer: Writer,
 	assignments: readonly Pick<Transaction, 'merchant' | 'expenseId'>[]
 ): Promise<void> {
@@ -34,8 +33,9 @@ export function learnRules(
 		const key = merchantKey(merchant);
 		if (key !== '' && expenseId !== null) taught.set(key, expenseId);
 	}
-	return writer.save(
+	await writer.save(
 		'merchantRule',
-		[...taught].map(([key, expenseId]) => ({ id: key, merchantKey: key, expenseId }))
+		[...taught].map(([key, expenseId]) => ({ id: key, merchantKey: key, expenseId })),
+		(await readAllRules(writer.sql)).filter((rule) => taught.has(rule.id))
 	);
 }

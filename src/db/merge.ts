@@ -57,7 +57,7 @@ export async function joinAccount(
 	await acceptPull(writer, pulled);
 	if (!(await readUser(db))) await saveSettings(writer, ownUser ?? firstSettings);
 	for (const entity of ENTITIES) {
-		if (additions) await writer.saveStamped(entity, additions[entity]);
+		if (additions) writer.saveStamped(entity, additions[entity]);
 		writer.changed.add(entity);
 	}
 }

@@ -1,11 +1,8 @@
 import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { monthOf } from '@/domain/calendar';
 import { ENTITIES, RECORDS, type Entity, type Row } from '@/domain/records';
-import { foldText } from '@/domain/text';
 
 import { TABLES } from './schema';
 
@@ -69,21 +66,4 @@ export async function findRow<E extends Entity>(
 ): Promise<Row<E> | null> {
 	const [row] = await findRows(db, entity, [id]);
 	return row && !row.deleted ? row : null;
-}
-
-const withIndexColumns = (row: Row) =>
-	'merchant' in row
-		? { ...row, month: monthOf(row.occurredAt), foldedMerchant: foldText(row.merchant) }
-		: row;
-
-/** Inserts or replaces any number of rows in one statement. Only the writer calls this. */
-export async function storeRows(db: Sql, entity: Entity, rows: readonly Row[]): Promise<void> {
-	const table: SQLiteTable = TABLES[entity];
-	const columns = Object.keys(getTableColumns(table));
-	const names = sql.raw(columns.map(toSnakeCase).join(', '));
-	const values = sql.raw(columns.map((column) => `value ->> '${column}'`).join(', '));
-	const json = JSON.stringify(rows.map(withIndexColumns));
-	await db.run(
-		sql`insert or replace into ${table} (${names}) select ${values} from json_each(${json})`
-	);
 }

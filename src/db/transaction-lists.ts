@@ -6,6 +6,7 @@ import { readAmount } from '@/domain/money';
 import type { Transaction } from '@/domain/records';
 import { foldText } from '@/domain/text';
 
+import { keptRead, until } from './kept-reads';
 import { builtOnce, isAmong, isLive, selectRows, syncedColumns, type Sql } from './rows';
 import { transactions } from './schema';
 
@@ -99,10 +100,10 @@ const transactionsOn = builtOnce((db) =>
 );
 
 /** The saved transactions that a paste from these days could repeat. */
-export function readTransactionsOn(db: Sql, days: readonly Day[]): Promise<Transaction[]> {
-	return transactionsOn(db).all({ days: JSON.stringify([...new Set(days)]) }) as Promise<
-		Transaction[]
-	>;
+export function readTransactionsOn(db: Sql, days: readonly Day[]): Promise<readonly Transaction[]> {
+	const wanted = JSON.stringify([...new Set(days)]);
+	const read = () => transactionsOn(db).all({ days: wanted }) as Promise<Transaction[]>;
+	return keptRead(db, `days ${wanted}`, until('transaction'), read);
 }
 
 /** The unassigned transactions from the same merchant, however it was spelled. */

@@ -1,17 +1,14 @@
-import { sql } from 'drizzle-orm';
-
-import { monthOf } from '@/domain/calendar';
 import { RECORDS, supersedes, type Entity, type Row } from '@/domain/records';
 
-import { forgetReads } from './kept-reads';
-import { findRows, storeRows, type Sql } from './rows';
-import { pendingOps, syncState } from './schema';
+import { followChange, type Change } from './kept-reads';
+import { findRows, type Sql } from './rows';
+import type { Staged } from './transactor';
 
 /** A row as an edit gives it: the writer stamps it, and it is live unless it says otherwise. */
 export type Draft<E extends Entity> = Omit<Row<E>, 'updatedAt' | 'deleted'> & { deleted?: boolean };
 
-const monthSource = (row: Row) =>
-	'occurredAt' in row ? (`transaction ${monthOf(row.occurredAt)}` as const) : [];
+const byId = <T extends { id: string }>(rows: readonly T[]) =>
+	new Map(rows.map((row) => [row.id, row]));
 
 /** The one way that rows change. It lives for one transaction. */
 export class Writer {
@@ -22,7 +19,8 @@ export class Writer {
 	constructor(
 		readonly sql: Sql,
 		readonly now: Date,
-		private readonly randomId: () => string
+		private readonly randomId: () => string,
+		private readonly stage: (staged: Staged) => void
 	) {}
 
 	newId(): string {
@@ -31,15 +29,23 @@ export class Writer {
 		return id;
 	}
 
-	/** An edit. Its stamp exceeds that of the row it replaces, even when this clock is slow. */
-	async save<E extends Entity>(entity: E, drafts: readonly Draft<E>[]): Promise<void> {
-		const replaced = await this.stored(entity, drafts);
+	/**
+	 * An edit. Its stamp exceeds that of the row it replaces, even when this clock is slow. A caller
+	 * that has those rows at hand, deleted ones too, passes them as `known`.
+	 */
+	async save<E extends Entity>(
+		entity: E,
+		drafts: readonly Draft<E>[],
+		known?: readonly Row<E>[]
+	): Promise<void> {
+		const replaced: readonly Row[] = known ?? (await this.stored(entity, drafts));
+		const holders = byId(replaced);
 		const rows = drafts.map((draft) => ({
 			...draft,
 			deleted: draft.deleted ?? false,
-			updatedAt: Math.max(this.now.getTime(), (replaced.get(draft.id)?.updatedAt ?? 0) + 1),
+			updatedAt: Math.max(this.now.getTime(), (holders.get(draft.id)?.updatedAt ?? 0) + 1),
 		}));
-		await this.saveStamped(entity, rows as Row<E>[], replaced);
+		this.saveStamped(entity, rows as Row<E>[], replaced);
 	}
 
 	/** Changes some fields of the rows that exist. `{ deleted: true }` is how rows are deleted. */
@@ -49,61 +55,43 @@ export class Writer {
 		fields: Partial<Draft<E>>
 	): Promise<void> {
 		const rows = await findRows(this.sql, entity, ids);
-		await this.save(
-			entity,
-			rows.map((row) => ({ ...row, ...fields }))
-		);
+		const drafts = rows.map((row) => ({ ...row, ...fields }));
+		await this.save(entity, drafts, rows);
 	}
 
 	/** A local change whose stamp the caller chose. It is queued only if there is an account. */
-	async saveStamped<E extends Entity>(
+	saveStamped<E extends Entity>(
 		entity: E,
 		rows: readonly Row<E>[],
-		replaced?: Map<string, Row>
-	): Promise<void> {
-		if (rows.length === 0) return;
-		await this.store(
-			entity,
-			rows.map((row) => RECORDS[entity].parse(row)),
-			replaced
-		);
-		const ids = JSON.stringify(rows.map((row) => row.id));
-		await this.sql.run(sql`
-			insert or replace into ${pendingOps} (entity, row_id)
-			select ${entity}, value from json_each(${ids}) where exists (select 1 from ${syncState})`);
+		replaced?: readonly Row[]
+	): void {
+		const checked = rows.map((row) => RECORDS[entity].parse(row));
+		this.store({ entity, rows: checked, queued: true }, replaced);
 	}
 
 	/** Rows from the server. Each is kept only if it wins, and none is queued. */
 	async accept<E extends Entity>(entity: E, rows: readonly Row<E>[]): Promise<void> {
-		const stored = await this.stored(entity, rows);
+		const holders = byId(await this.stored(entity, rows));
 		const winners = rows.filter((row) => {
-			const holder = stored.get(row.id);
+			const holder = holders.get(row.id);
 			return !holder || supersedes(row, holder);
 		});
-		if (winners.length > 0) await this.store(entity, winners, stored);
+		const replaced = winners.flatMap((row) => holders.get(row.id) ?? []);
+		this.store({ entity, rows: winners, queued: false }, replaced);
 	}
 
-	private async store(
-		entity: Entity,
-		rows: readonly Row[],
-		replaced?: Map<string, Row>
-	): Promise<void> {
-		const inMonths = entity === 'transaction' && replaced;
-		forgetReads(
-			this.sql,
-			inMonths ? [...rows, ...replaced.values()].flatMap(monthSource) : [entity]
-		);
+	private store({ entity, rows: given, queued }: Staged, replaced?: readonly Row[]): void {
+		// Of two rows with one id, the table keeps the last.
+		const rows = [...byId(given).values()];
+		if (rows.length === 0) return;
 		for (const row of rows) this.unused.delete(row.id);
-		await storeRows(this.sql, entity, rows);
+		followChange(this.sql, { entity, rows, replaced } as Change);
+		this.stage({ entity, rows, queued });
 		this.changed.add(entity);
 	}
 
-	private async stored(
-		entity: Entity,
-		rows: readonly { id: string }[]
-	): Promise<Map<string, Row>> {
+	private async stored(entity: Entity, rows: readonly { id: string }[]): Promise<Row[]> {
 		const ids = rows.map((row) => row.id).filter((id) => !this.unused.has(id));
-		const found = ids.length > 0 ? await findRows(this.sql, entity, ids) : [];
-		return new Map(found.map((row) => [row.id, row]));
+		return ids.length > 0 ? findRows(this.sql, entity, ids) : [];
 	}
 }

@@ -1,7 +1,7 @@
 import type { Month } from './calendar';
 import type { Minor } from './money';
 
-/** Transactions in time order: the day of the month of each, and its amount. */
+/** The day of the month and the amount of each transaction. The earliest charge leads the charges. */
 export type Payments = { days: readonly number[]; amounts: readonly Minor[] };
 export type Spending = Payments & { month: Month; expenseId: string | null };
 

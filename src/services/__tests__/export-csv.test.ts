@@ -2,7 +2,6 @@ import { expect, test } from 'bun:test';
 import { parse } from 'csv-parse/sync';
 
 import { deleteExpense, saveExpense } from '@/db/expenses';
-import { storeRows } from '@/db/rows';
 import { MAX_AMOUNT, readAmount } from '@/domain/money';
 
 import { bunConnection } from '../../../test/support/bun-connection';
@@ -25,7 +24,7 @@ const BASE = {
 async function ledger(edits) {
 	const database = await openDatabase(bunConnection());
 	const rows = edits.map((edit, index) => ({ ...BASE, id: String(999_999 - index), ...edit }));
-	await database.write((writer) => storeRows(writer.sql, 'transaction', rows));
+	await database.write((writer) => writer.accept('transaction', rows));
 	return database;
 }
 const exported = (database, range = null) => database.read((db) => writeCsv(db, range, 'SAR'));
