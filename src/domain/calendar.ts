@@ -1,11 +1,4 @@
-import {
-	addMonths,
-	differenceInCalendarDays,
-	getDaysInMonth,
-	lightFormat,
-	parseISO,
-	setDate,
-} from 'date-fns';
+import { getDaysInMonth, lightFormat, parseISO } from 'date-fns';
 
 /** `2027-01` */
 export type Month = string;
@@ -22,10 +15,14 @@ export const monthOf = (when: Day | LocalTime): Month => when.slice(0, 7);
 export const dayOf = (when: LocalTime): Day => when.slice(0, 10);
 export const dayNumber = (when: Day | LocalTime): number => Number(when.slice(8, 10));
 export const dayIn = (month: Month, day: number): Day => `${month}-${String(day).padStart(2, '0')}`;
-export const daysIn = (month: Month): number => getDaysInMonth(toDate(month));
+
+const firstOf = (month: Month, later = 0) =>
+	new Date(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + later);
+export const daysIn = (month: Month): number => getDaysInMonth(firstOf(month));
 
 export function shiftMonth(month: Month, by: number): Month {
-	return lightFormat(addMonths(toDate(month), by), 'yyyy-MM');
+	const first = firstOf(month, by);
+	return `${first.getFullYear()}-${String(first.getMonth() + 1).padStart(2, '0')}`;
 }
 
 /** `count` months, oldest first, ending with `last`. */
@@ -35,7 +32,6 @@ export function monthsUpTo(last: Month, count: number): Month[] {
 
 /** 0 on payday itself. */
 export function daysToPayday(today: Day, salaryDay: number): number {
-	const date = toDate(today);
-	const payday = addMonths(setDate(date, salaryDay), dayNumber(today) > salaryDay ? 1 : 0);
-	return differenceInCalendarDays(payday, date);
+	const day = dayNumber(today);
+	return salaryDay - day + (day > salaryDay ? daysIn(monthOf(today)) : 0);
 }

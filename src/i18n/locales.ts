@@ -29,27 +29,23 @@ function directionRules(isRtl: boolean) {
 
 function translator(language: Language, { embed, anchor }: ReturnType<typeof directionRules>) {
 	const features = Object.entries(CATALOGUE).map(([name, strings]) => [name, strings[language]]);
-	const i18n = createInstance().use({
-		type: 'postProcessor',
-		name: 'direction',
-		process: anchor,
-	});
+	const i18n = createInstance();
 	void i18n.init({
 		lng: language,
 		resources: { [language]: { translation: Object.fromEntries(features) } },
 		initAsync: false,
 		fallbackLng: false,
 		nsSeparator: false,
-		postProcess: 'direction',
-		interpolation: { escape: embed },
 	});
-	// Most lines have nothing to fill in, and a screen asks for dozens of them.
-	const fixed = new Map<string, string>();
-	const line = i18n.t as (key: string, values?: object) => string;
-	return ((key: string, values?: object) => {
-		if (values) return line(key, values);
-		if (!fixed.has(key)) fixed.set(key, line(key));
-		return fixed.get(key);
+	// A screen asks for dozens of lines, so i18next finds each only once, and it is filled in here.
+	const find = i18n.t as (key: string, options: object) => string;
+	const found = new Map<string, string>();
+	return ((key: string, values: Record<string, string | number> = {}) => {
+		const { count } = values;
+		const id = `${key} ${count}`;
+		const line = found.get(id) ?? find(key, { count, skipInterpolation: true });
+		found.set(id, line);
+		return anchor(line.replace(/\{\{(\w+)\}\}/g, (_, name) => embed(String(values[name]))));
 	}) as typeof i18n.t;
 }
 
