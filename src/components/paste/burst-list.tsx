@@ -1,33 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
 
 import { EffectPreview } from '@/components/transactions/effect-preview';
 import { Band } from '@/components/ui/band';
 import { Box } from '@/components/ui/primitives';
 import { Caption } from '@/components/ui/text';
 import { monthOf, type Month } from '@/domain/calendar';
-import type { ReviewEntry } from '@/domain/review';
-import { resolveExpense, transactionForm, type MatchData } from '@/domain/transaction-form';
+import { resolveExpense, transactionForm } from '@/domain/transaction-form';
 import { useLocale } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 
 import { BurstRow } from './burst-row';
+import { SourceBox } from './source-box';
+import type { PasteReview } from './use-paste-review';
 
 const ROWS_IN_VIEW = 7;
 
-type Props = {
-	entries: ReviewEntry[];
-	known: MatchData;
-	/** The list comes back showing this message. */
-	lastOpened: number;
-	header: ReactElement;
-	onToggle: (index: number, selected: boolean) => void;
-	onOpen: (index: number) => void;
-};
-
 /** Several messages from one paste, each with its own match, and what they do together. */
-export function BurstList({ entries, known, lastOpened, header, onToggle, onOpen }: Props) {
+export function BurstList({ review }: { review: PasteReview }) {
 	const { t } = useLocale();
+	const { entries, known, index: lastOpened } = review;
 	const amountRule = transactionForm(useSettings().currency).shape.amount;
 	const items = entries.map((entry) => {
 		const expenseId = resolveExpense(entry.values, known);
@@ -59,7 +50,9 @@ export function BurstList({ entries, known, lastOpened, header, onToggle, onOpen
 			maintainVisibleContentPosition={{ disabled: true }}
 			ListHeaderComponent={
 				<>
-					<Box className="gap-3 p-gutter">{header}</Box>
+					<Box className="p-gutter">
+						<SourceBox review={review} />
+					</Box>
 					<Band
 						title={t('paste.selected', {
 							chosen: String(chosen.length),
@@ -71,8 +64,8 @@ export function BurstList({ entries, known, lastOpened, header, onToggle, onOpen
 			renderItem={({ item, index }) => (
 				<BurstRow
 					item={item}
-					onToggle={(selected) => onToggle(index, selected)}
-					onOpen={() => onOpen(index)}
+					onToggle={(selected) => review.select(entries, index, selected)}
+					onOpen={() => review.open(index)}
 				/>
 			)}
 			ListFooterComponent={

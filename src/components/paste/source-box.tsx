@@ -8,25 +8,21 @@ import { Notice } from '@/components/ui/notice';
 import { Box } from '@/components/ui/primitives';
 import { useLocale } from '@/hooks/use-locale';
 
+import type { PasteReview } from './use-paste-review';
+
 /** More than this arriving at once was pasted, not typed. */
 const LONGEST_TYPED = 15;
 
-type Props = {
-	text: string;
-	/** `typing` asks for the box to stay open. */
-	onText: (text: string, typing: boolean) => void;
-	open: boolean;
-	onOpen: () => void;
-	error?: string;
-};
-
 /** Where the text comes from. The clipboard is read here, on a tap, and nowhere else. */
-export function SourceBox({ text, onText, open, onOpen, error }: Props) {
+export function SourceBox({ review }: { review: PasteReview }) {
 	const { t } = useLocale();
+	const { text, typing, refused, read, editText } = review.source;
+	const open = typing || review.entries.length === 0;
+	const error = refused ? t(`paste.refused.${refused}`) : undefined;
 	const [wasEmpty, setWasEmpty] = useState(false);
-	const take = (next: string, typing: boolean) => {
-		setWasEmpty(false);
-		onText(next, typing);
+	const take = (next: string, typed: boolean) => {
+		if (wasEmpty) setWasEmpty(false);
+		review.editor.discarding(!open && review.corrected, () => read(next, typed));
 	};
 	async function paste() {
 		// A refused paste looks like an empty clipboard on iOS, so it does everywhere.
@@ -40,7 +36,7 @@ export function SourceBox({ text, onText, open, onOpen, error }: Props) {
 
 	if (!open) {
 		return (
-			<Box>
+			<Box className="gap-3">
 				<Box className="-my-2 flex-row flex-wrap justify-between">
 					<Button
 						small
@@ -49,9 +45,10 @@ export function SourceBox({ text, onText, open, onOpen, error }: Props) {
 						label={t('paste.again')}
 						onPress={() => void paste()}
 					/>
-					<Button small kind="quiet" label={t('paste.editText')} onPress={onOpen} />
+					<Button small kind="quiet" label={t('paste.editText')} onPress={editText} />
 				</Box>
 				{nothing}
+				{error && <Notice tone="over" message={error} />}
 			</Box>
 		);
 	}

@@ -1,45 +1,63 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
-import { readTransactionsOn } from '@/db/transaction-lists';
-import { toLocalTime } from '@/domain/calendar';
-import { readPaste } from '@/domain/paste/read-paste';
-import { startReview, type ReviewEntry } from '@/domain/review';
-import { useSettings } from '@/hooks/use-settings';
+import { useTransactionForm } from '@/components/transactions/transaction-fields';
+import { isSpending, isUnrecognised, type ReviewEntry } from '@/domain/review';
+import { SUGGESTED, type MatchData } from '@/domain/transaction-form';
+import { useEditor } from '@/hooks/use-editor';
 import { useToday } from '@/hooks/use-today';
-import { database } from '@/store/database';
 
-/** Holds the pasted text and what was read from it. Both go when the screen does. */
-export function usePasteReview(onRead: (entries: ReviewEntry[]) => void) {
-	const { currency } = useSettings();
-	const today = useToday();
-	const [source, setSource] = useState({ text: '', typing: true });
-	const [refused, setRefused] = useState<'characters' | 'messages' | null>(null);
+import { usePastedText } from './use-pasted-text';
+
+export type PasteReview = ReturnType<typeof usePasteReview>;
+
+const startsEditable = ({ selected, reading }: ReviewEntry) =>
+	selected || isSpending(reading) || isUnrecognised(reading);
+
+/** The messages of a paste, and the one form that holds whichever of them is open. */
+export function usePasteReview(known: MatchData) {
+	const day = useToday();
+	const form = useTransactionForm({ amount: '', merchant: '', day, expenseId: SUGGESTED });
 	const [entries, setEntries] = useState<ReviewEntry[]>([]);
-	const latest = useRef(0);
+	const [revised, setRevised] = useState(false);
+	/** `index` outlasts the closing of its message, so that the list comes back to it. */
+	const [opened, setOpened] = useState({ index: 0, isOpen: false, editable: false });
 
-	/** Text past a limit leaves what was there before. `typing` keeps the box open. */
-	function read(text: string, typing: boolean): void {
-		const result = readPaste(text, { now: toLocalTime(new Date()), homeCurrency: currency });
-		setRefused('refused' in result ? result.refused : null);
-		if ('refused' in result) return;
-		// A paste is drawn once, together with what was read from it.
-		if (typing) setSource({ text, typing });
-		latest.current += 1;
-		const turn = latest.current;
-		const days = result.readings.map((reading) => reading.date ?? today);
-		void database()
-			.read((db) => readTransactionsOn(db, days))
-			// If the database cannot be read, saving will say so.
-			.catch(() => [])
-			.then((saved) => {
-				if (turn !== latest.current) return;
-				const started = startReview(result.readings, saved, currency, today);
-				setSource({ text, typing });
-				onRead(started);
-				setEntries(started);
-			});
+	function open(among: ReviewEntry[], index: number, byHand = false) {
+		const entry = among[index];
+		if (entry) form.reset(entry.values);
+		const editable = entry !== undefined && (byHand || startsEditable(entry));
+		setOpened({ index, isOpen: entry !== undefined, editable });
 	}
+	const source = usePastedText(known, (among) => {
+		setEntries(among);
+		setRevised(false);
+		open(among, among.length === 1 ? 0 : -1);
+	});
+	const { isDirty } = useFormState({ control: form.control });
+	// An untouched paste is still on the clipboard, so leaving it needs no question.
+	const editor = useEditor(isDirty || revised || (source.typing && source.text !== ''));
 
-	const editText = () => setSource({ ...source, typing: true });
-	return { ...source, refused, entries, setEntries, read, editText };
+	return {
+		known,
+		form,
+		editor,
+		source,
+		entries,
+		index: opened.index,
+		entry: opened.isOpen ? entries[opened.index] : undefined,
+		editable: opened.editable,
+		isDirty,
+		corrected: isDirty || revised,
+		open: (index: number) => open(entries, index),
+		enterByHand: () => open(entries, opened.index, true),
+		close: () => {
+			form.reset();
+			setOpened({ index: opened.index, isOpen: false, editable: false });
+		},
+		select: (among: ReviewEntry[], index: number, selected: boolean) => {
+			setRevised(true);
+			setEntries(among.map((entry, at) => (at === index ? { ...entry, selected } : entry)));
+		},
+	};
 }

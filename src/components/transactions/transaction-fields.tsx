@@ -69,12 +69,13 @@ export function TransactionFields({
 		form.setValue(name, value, { shouldDirty: true, shouldValidate: name === 'day' });
 
 	const month = monthOf(dayText.safeParse(day).data ?? today);
-	const isElsewhere =
-		month !== monthOf(today) && month !== (edited && monthOf(edited.occurredAt));
+	const savedMonth = edited && monthOf(edited.occurredAt);
+	const isElsewhere = month !== monthOf(today) && month !== savedMonth;
+	const elsewhere = isElsewhere && t('transactions.otherMonth', { month: locale.month(month) });
+	const dateCaution = [cautions?.date, elsewhere].filter(Boolean).join(' ');
 	const offeredDays = otherDays.filter((other) => other !== day);
 	const assigned = resolveExpense({ merchant, expenseId }, known);
-	const counted =
-		edited?.expenseId === assigned && monthOf(edited.occurredAt) === month ? edited.amount : 0;
+	const counted = edited?.expenseId === assigned && savedMonth === month ? edited.amount : 0;
 	const change =
 		(transactionForm(currency).shape.amount.safeParse(amount).data ?? counted) - counted;
 
@@ -118,15 +119,7 @@ export function TransactionFields({
 					name="day"
 					label={t('common.date')}
 					hint={dateHint}
-					caution={
-						[
-							cautions?.date,
-							isElsewhere &&
-								t('transactions.otherMonth', { month: locale.month(month) }),
-						]
-							.filter(Boolean)
-							.join(' ') || undefined
-					}
+					caution={dateCaution || undefined}
 				/>
 				{(isElsewhere || offeredDays.length > 0) && (
 					<ChipRow>

@@ -14,18 +14,13 @@ type Props = {
 	onPress: () => void;
 };
 
-export function Chip({
-	label,
-	icon,
-	selected,
-	role = selected === undefined ? 'button' : 'radio',
-	onPress,
-}: Props) {
+export function Chip({ label, icon, selected, role = 'radio', onPress }: Props) {
+	const acts = selected === undefined || role === 'button';
 	const tone = selected ? 'page' : 'ink';
 	return (
 		<Selectable
-			role={role}
-			aria-checked={role === 'button' ? undefined : selected}
+			role={acts ? 'button' : role}
+			aria-checked={acts ? undefined : selected}
 			onPress={onPress}
 			className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl border px-3 active:opacity-60 ${selected ? 'border-brand bg-brand' : 'border-line bg-band'}`}
 		>
