@@ -14,6 +14,7 @@ import type { ExpenseStatus } from '@/domain/expense-status';
 import { sum } from '@/domain/money';
 import type { MonthSummary } from '@/domain/month-summary';
 import { EXPENSE_TYPES, type ExpenseType } from '@/domain/records';
+import { useListTop } from '@/hooks/use-list-top';
 import { useLocale } from '@/hooks/use-locale';
 import { useMonth, useNeighbourMonths } from '@/hooks/use-month';
 import { useShownMonth } from '@/hooks/use-today';
@@ -59,8 +60,10 @@ function MonthHeader({ summary }: { summary: MonthSummary }) {
 function MonthList({ summary }: { summary: MonthSummary }) {
 	const { t } = useLocale();
 	const { month, phase, today, daysInMonth } = summary;
+	const list = useListTop<Item>(month);
 	return (
 		<FlashList
+			ref={list}
 			data={grouped(summary.rows)}
 			keyExtractor={(item) => ('type' in item ? item.type : item.expense.id)}
 			drawDistance={DRAW_DISTANCE}

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import type { MerchantRule } from '@/domain/records';
 import { foldText } from '@/domain/text';
 import { useAction } from '@/hooks/use-action';
+import { useListTop } from '@/hooks/use-list-top';
 import { useLocale } from '@/hooks/use-locale';
 import { useMatchData } from '@/hooks/use-match-data';
 import { database } from '@/store/database';
@@ -22,6 +23,7 @@ export function RulesScreen() {
 	const act = useAction({ overlap: true });
 	const known = useMatchData();
 	const [search, setSearch] = useState('');
+	const list = useListTop<MerchantRule>(search);
 	const [changing, setChanging] = useState<MerchantRule | null>(null);
 	const patch = (rule: MerchantRule, fields: Partial<MerchantRule>) =>
 		database().write((writer) => writer.patch('merchantRule', [rule.id], fields));
@@ -64,6 +66,7 @@ export function RulesScreen() {
 				</Box>
 			)}
 			<FlashList
+				ref={list}
 				data={rules}
 				keyExtractor={(rule) => rule.id}
 				keyboardShouldPersistTaps="handled"

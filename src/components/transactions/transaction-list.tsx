@@ -9,6 +9,7 @@ import { readTransactionPage, type PageEnd, type TransactionFilter } from '@/db/
 import { dayOf, monthOf, type Day } from '@/domain/calendar';
 import type { Transaction } from '@/domain/records';
 import { useAction } from '@/hooks/use-action';
+import { useListTop } from '@/hooks/use-list-top';
 import { useLocale } from '@/hooks/use-locale';
 import { useMatchData } from '@/hooks/use-match-data';
 import { useToday } from '@/hooks/use-today';
@@ -39,6 +40,7 @@ export function TransactionList({ filter, header, empty }: Props) {
 	const transactions = useRecordTransactions();
 	const [reassigning, setReassigning] = useState<Transaction | null>(null);
 	const known = useMatchData();
+	const list = useListTop<Day | Transaction>(JSON.stringify(filter));
 	const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
 		queryKey: ['transactions', filter],
 		queryFn: ({ pageParam }) =>
@@ -53,6 +55,7 @@ export function TransactionList({ filter, header, empty }: Props) {
 	return (
 		<>
 			<FlashList
+				ref={list}
 				data={loaded}
 				keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
 				getItemType={(item) => typeof item}
