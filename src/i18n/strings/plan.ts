@@ -19,6 +19,7 @@ export const plan = bilingual(
 		overPlanned: 'Over-planned',
 		overPlannedBy: 'Your budgets add up to {{amount}} more than your salary.',
 		empty: 'Add your salary and first expense.',
+		noExpenses: 'Now add your first expense.',
 		unassigned: 'Unassigned',
 		starters: {
 			hint: 'Tap what you pay for, then set each budget.',
@@ -101,6 +102,7 @@ export const plan = bilingual(
 		overPlanned: 'الخطة تتجاوز الراتب',
 		overPlannedBy: 'مجموع ميزانياتك يزيد على راتبك بمقدار {{amount}}.',
 		empty: 'أضف راتبك وأول بند من مصروفاتك.',
+		noExpenses: 'أضف الآن أول بند من مصروفاتك.',
 		unassigned: 'غير مصنّفة',
 		starters: {
 			hint: 'اختر ما تصرف عليه، ثم حدّد ميزانية كل بند.',
