@@ -33,7 +33,10 @@ export function homeAmount(reading: Reading, home: Currency): Minor | null {
 	return 'minor' in amount ? amount.minor : null;
 }
 
-function proposedValues(reading: Reading, home: Currency, today: Day): TransactionValues {
+/** `cashName` stands for the merchant of a cash withdrawal, so that it can be found and given a rule. */
+type Reviewer = { home: Currency; today: Day; cashName: string };
+
+function proposedValues(reading: Reading, { home, today, cashName }: Reviewer): TransactionValues {
 	if (isUnrecognised(reading))
 		return { amount: '', merchant: '', day: today, expenseId: SUGGESTED };
 	const amount = homeAmount(reading, home);
@@ -42,7 +45,7 @@ function proposedValues(reading: Reading, home: Currency, today: Day): Transacti
 			amount === null ? '' : formatAmount(amount),
 			reading.kind === 'refund'
 		),
-		merchant: reading.merchant ?? '',
+		merchant: reading.detail === 'cash' ? cashName : (reading.merchant ?? ''),
 		day: reading.date ?? today,
 		expenseId: SUGGESTED,
 	};
@@ -53,20 +56,27 @@ const isSamePayee = (one: string, other: string): boolean => {
 	return key === '' ? foldText(one) === foldText(other) : sameMerchant(key, merchantKey(other));
 };
 
-type Charge = { amount: string; merchant: string; day: Day; time: string | null };
+/** One that is `unnamed` in its message may have been saved under any name. */
+type Charge = {
+	amount: string;
+	merchant: string;
+	day: Day;
+	time: string | null;
+	unnamed?: boolean;
+};
 
 const repeats = (one: Charge, other: Charge): boolean =>
 	one.amount === other.amount &&
 	one.day === other.day &&
 	(one.time === null || other.time === null || one.time === other.time) &&
-	isSamePayee(one.merchant, other.merchant);
+	((one.unnamed && one.time !== null && one.time === other.time) ||
+		isSamePayee(one.merchant, other.merchant));
 
 /** Spending is selected unless it looks like a repeat. `saved` has the transactions of its days. */
 export function startReview(
 	readings: readonly Reading[],
 	saved: readonly Transaction[],
-	home: Currency,
-	today: Day
+	reviewer: Reviewer
 ): ReviewEntry[] {
 	const stored = saved.map(({ amount, merchant, occurredAt, timeKnown }) => ({
 		amount: formatAmount(amount),
@@ -76,12 +86,13 @@ export function startReview(
 	}));
 	const earlier: Charge[] = [];
 	return readings.map((reading) => {
-		const values = proposedValues(reading, home, today);
+		const values = proposedValues(reading, reviewer);
 		if (!isSpending(reading)) return { reading, values, duplicateOf: null, selected: false };
-		const foreign = isForeign(reading, home);
+		const foreign = isForeign(reading, reviewer.home);
 		const charge = {
 			...values,
 			time: reading.time,
+			unnamed: reading.merchant === null,
 			amount: values.amount + (foreign ? `${reading.currency} ${reading.amount}` : ''),
 		};
 		// What was charged for a foreign amount is not known yet, so its minute has to agree.

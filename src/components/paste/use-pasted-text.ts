@@ -6,19 +6,23 @@ import type { Currency } from '@/domain/money';
 import { readPaste } from '@/domain/paste/read-paste';
 import { startReview, type ReviewEntry } from '@/domain/review';
 import { suggestionsFor, type MatchData } from '@/domain/transaction-form';
+import { useLocale } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 import { database } from '@/store/database';
 
-function review(text: string, homeCurrency: Currency) {
+function review(text: string, homeCurrency: Currency, cashName = '') {
 	const now = toLocalTime(new Date());
 	const result = readPaste(text, { now, homeCurrency });
 	if ('refused' in result) return result;
-	const days = result.readings.map((reading) => reading.date ?? dayOf(now));
+	const today = dayOf(now);
+	const days = result.readings.map((reading) => reading.date ?? today);
 	const entries = database()
 		.read((db) => readTransactionsOn(db, days))
 		// If the database cannot be read, saving will say so.
 		.catch(() => [])
-		.then((saved) => startReview(result.readings, saved, homeCurrency, dayOf(now)));
+		.then((saved) =>
+			startReview(result.readings, saved, { home: homeCurrency, today, cashName })
+		);
 	return { refused: null, entries };
 }
 
@@ -30,6 +34,7 @@ function rehearse(currency: Currency, known: MatchData): void {
 
 /** Holds the pasted text, which goes when the screen does. */
 export function usePastedText(known: MatchData, onRead: (entries: ReviewEntry[]) => void) {
+	const { t } = useLocale();
 	const { currency } = useSettings();
 	const [source, setSource] = useState({ text: '', typing: true });
 	const [refused, setRefused] = useState<'characters' | 'messages' | null>(null);
@@ -41,7 +46,7 @@ export function usePastedText(known: MatchData, onRead: (entries: ReviewEntry[])
 
 	/** Text past a limit leaves what was there before. `typing` keeps the box open. */
 	function read(text: string, typing: boolean): void {
-		const result = review(text, currency);
+		const result = review(text, currency, t('paste.kinds.cash'));
 		if (result.refused !== refused) setRefused(result.refused);
 		if (result.refused) return;
 		// A paste is drawn once, together with what was read from it.

@@ -21,7 +21,8 @@ const SAVED = {
 	occurredAt: `${TODAY}T10:30:00`,
 	timeKnown: true,
 };
-const review = (readings, saved = []) => startReview(readings, saved, 'SAR', TODAY);
+const review = (readings, saved = []) =>
+	startReview(readings, saved, { home: 'SAR', today: TODAY, cashName: 'Cash withdrawal' });
 
 test('a foreign amount is never proposed as the home one', () => {
 	expect(review([reading({ currency: 'USD' })])[0].values.amount).toBe('');
@@ -46,6 +47,20 @@ test.each([
 		{ duplicateOf, selected: !duplicateOf },
 	]);
 });
+
+test.each([
+	[{ merchant: '' }, 'saved'],
+	[{ merchant: 'Pocket money' }, 'saved'],
+	[{ merchant: 'Cash withdrawal', timeKnown: false }, 'saved'],
+	[{ merchant: 'Fresh Mart', timeKnown: false }, null],
+])(
+	'a cash withdrawal is named, and beside a saved %j is a duplicate of %p',
+	(fields, duplicateOf) => {
+		expect(
+			review([reading({ detail: 'cash', merchant: null })], [{ ...SAVED, ...fields }])
+		).toMatchObject([{ values: { merchant: 'Cash withdrawal' }, duplicateOf }]);
+	}
+);
 
 test('a repeat within one paste is flagged, and a chosen expense spreads to its merchant', () => {
 	const entries = review([reading(), reading(), reading({ merchant: 'Dune Café' })]);

@@ -96,17 +96,27 @@ function isIncoming({ tokens, first, leads, says, names, touchesOwn, amount }: E
 	return incoming || (says('transfer') && names('from', 'sender') && !names('to', 'payee'));
 }
 
-function spending({ tokens, says, leads, names, amount }: Evidence): Operation {
+/** `withdrawn` alone may be any debit, and `ATM withdrawal fee` is the bank's charge. */
+function drawsCash({ tokens, says, first, amount }: Evidence): boolean {
+	const namesCash = tokens.some((token) => is(token, 'cash') && !is(token, 'withdrawal'));
+	return namesCash && says('withdrawal') && amount < first('fee');
+}
+
+function spending(evidence: Evidence): Operation {
+	const { tokens, says, leads, names, amount } = evidence;
 	const bought = says('purchase');
 	const isCash =
-		says('cash') && !bought && (says('withdrawal') || !names('merchant', 'at', 'to'));
+		says('cash') &&
+		!says('purchase', 'bill') &&
+		(says('withdrawal') || !names('merchant', 'at', 'to'));
 	const sure =
 		leads('purchase', 'outgoing', 'withdrawal', 'bill', 'payment', 'fee') ||
 		names('at', 'merchant', 'payee', 'to') ||
 		(leads('transaction') && says('card', 'channel')) ||
 		tokens[amount]?.money?.sign === '-';
 	const flow = isCash ? 'none' : says('transfer') && !bought ? 'sending' : 'purchase';
-	return { kind: 'spend', detail: null, flow, sure };
+	const detail = isCash && drawsCash(evidence) ? 'cash' : null;
+	return { kind: 'spend', detail, flow, sure };
 }
 
 const stated = (

@@ -8,7 +8,7 @@ export type Reading = {
 	text: string;
 	kind: 'spend' | 'refund' | 'income' | 'declined' | 'otp' | 'other';
 	/** Text that is not recognised is `other` with no detail. */
-	detail: 'salary' | 'ownAccounts' | 'advert' | null;
+	detail: 'cash' | 'salary' | 'ownAccounts' | 'advert' | null;
 	/** Unsigned, with the currency's decimals: `125.50`, `3.105`. */
 	amount: string | null;
 	/** ISO code. It is foreign when the message gives no value in the home currency. */

@@ -7,7 +7,8 @@ const MESSAGES = {
 		'SAR 50 at Cedar',
 		'Credit Card Purchase\nAmount: SAR 50\nAt: Cedar',
 		'Credit Card Payment\nAmount: SAR 50\nAt: Cedar',
-		'سحب نقدي\nمبلغ: 500 SAR',
+		'ATM withdrawal fee SAR 2.30',
+		'SAR 300 withdrawn from your account for a loan instalment',
 		'سداد فاتورة\nالمفوتر: كهرباء الواحة\nالمبلغ: 90 ريال',
 		'حوالة صادرة\nالغرض: راتب\nمبلغ: 1500 SAR\nإلى: Rosa Lim',
 		'حوالة\nمن: 4410\nمبلغ: 100 SAR\nإلى: هند السالم',
@@ -21,6 +22,7 @@ const MESSAGES = {
 		'Purchase SAR 50 at Cedar. For a refund, please call us',
 		'Purchase SAR 50 at Cedar. Get 10% cashback up to SAR 200!',
 	],
+	'spend cash': ['سحب نقدي\nمبلغ: 500 SAR', 'ATM withdrawal\nAmount: SAR 50\nFee: SAR 2'],
 	refund: [
 		'refund',
 		'SAR 50 at Cedar refund',

@@ -6,6 +6,7 @@ describe('labels', () => {
 	test.each([
 		['SAR 50 at Cedar Books', 'Cedar Books'],
 		['SR 50 from Cedar Books', 'Cedar Books'],
+		['Withdrawal of SAR 230 for bill payment to Cedar Telecom', 'Cedar Telecom'],
 		['50 ر.س لدى مكتبة السدرة', 'مكتبة السدرة'],
 		['50 ر.س من مكتبة السدرة', 'مكتبة السدرة'],
 		['شراء\nمن:4410\nبـ50 SAR\nلـCedar Books', 'Cedar Books'],
