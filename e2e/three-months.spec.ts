@@ -8,6 +8,7 @@ import {
 	setSalary,
 	startAsGuest,
 	text,
+	wakeOn,
 } from './support/steps';
 
 test('three months: rent is quiet, groceries are flagged early, and a move clears it', async ({
@@ -21,13 +22,8 @@ test('three months: rent is quiet, groceries are flagged early, and a move clear
 	await addExpense(page, 'Groceries', '1000');
 
 	const calm = text(page, 'Nothing needs your attention.');
-	// The app stays open throughout, and has to notice each new day by itself.
-	async function wakeOn(day) {
-		await page.clock.setSystemTime(`${day}T20:00:00+03:00`);
-		await page.clock.fastForward(10_000);
-	}
 	async function spend(amount, merchant, days) {
-		await wakeOn(days.at(-1));
+		await wakeOn(page, days.at(-1));
 		await paste(
 			page,
 			days.map((day) => `Purchase SAR ${amount} at ${merchant} on ${day}`).join('\n\n')
@@ -37,7 +33,7 @@ test('three months: rent is quiet, groceries are flagged early, and a move clear
 	const on = (month, ...days) => days.map((day) => `${month}-${String(day).padStart(2, '0')}`);
 
 	async function startMonth(month) {
-		await wakeOn(`${month}-01`);
+		await wakeOn(page, `${month}-01`);
 		if (month !== '2027-04') await button(page, 'Use last salary: 10,000').click();
 		await spend('3,000', 'EJAR', on(month, 1));
 		await expect(row(page, 'Rent')).toContainText('Paid in full');
@@ -79,7 +75,7 @@ test('three months: rent is quiet, groceries are flagged early, and a move clear
 	await button(page, 'Previous month').click();
 	await expect(page.getByText('You spent 240 less than you planned.')).toBeVisible();
 	await page.getByRole('button', { name: /Back to this month/ }).click();
-	await wakeOn('2027-07-01');
+	await wakeOn(page, '2027-07-01');
 	await expect(text(page, 'July 2027')).toBeVisible();
 	await expect(row(page, 'Groceries')).toContainText('1,000 left');
 });

@@ -68,3 +68,9 @@ export async function paste(page, message) {
 	await button(page, 'Paste a bank message').click();
 	await button(page, 'Paste').click();
 }
+
+/** Moves an installed clock to a day's evening. The open app has to notice by itself. */
+export async function wakeOn(page, day) {
+	await page.clock.setSystemTime(`${day}T22:00:00+03:00`);
+	await page.clock.fastForward(10_000);
+}

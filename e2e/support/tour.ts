@@ -1,52 +1,11 @@
-import { expect } from '@playwright/test';
-
-import { LOCALES, type Language } from '../../src/i18n/locales';
-import { button, dialog, field, heading, openTab, text } from './steps';
+import type { Language } from '../../src/i18n/locales';
+import { button, dialog, field, text } from './steps';
+import { walker } from './walker';
 
 /** What the tour types and pastes. None of it may turn up outside the database. */
 export const MERCHANT = 'Zanzibar Spices';
 export const SALARY = '12345';
 const MESSAGE = `Purchase SAR 987.65 at ${MERCHANT}\nAvailable balance: SAR 4,321.09`;
-
-function walker(page, visit, language: Language) {
-	const { t } = LOCALES[language];
-	const tap = (key) => button(page, t(key)).last().click();
-	/** A button whose label holds more than these words. */
-	const holding = (words) => page.getByRole('button', { name: words });
-	const walk = {
-		page,
-		t,
-		tap,
-		holding,
-		fill: (key, value) => field(page, t(key)).fill(value),
-		tab: (name) => openTab(page, t(`common.tabs.${name}`)),
-		/** Waits for a screen by its title, or by something that only it shows. */
-		async see(name, sign) {
-			await expect(
-				(typeof sign === 'string' ? heading(page, t(sign)) : sign).first()
-			).toBeVisible();
-			await visit(name);
-		},
-		async save() {
-			await tap('common.save');
-			await expect(button(page, t('common.cancel'))).toBeHidden();
-		},
-		async dismiss(name, key = 'common.cancel') {
-			await walk.see(name, dialog(page));
-			await dialog(page)
-				.getByRole('button', { name: t(key), exact: true })
-				.click();
-			await expect(dialog(page)).toBeHidden();
-		},
-		async paste(message) {
-			await page.evaluate((copied) => navigator.clipboard.writeText(copied), message);
-			await tap('common.pasteTransaction');
-			await walk.see('paste', 'paste.title');
-			await tap('paste.button');
-		},
-	};
-	return walk;
-}
 
 async function planMonth({ page, t, tap, fill, see, save, dismiss, holding }) {
 	await see('onboarding', button(page, t('onboarding.guest')));
@@ -198,7 +157,7 @@ async function settings({ page, t, tap, tab, see, dismiss, holding }) {
  */
 export async function tour(page, visit: (name: string) => unknown, language: Language = 'en') {
 	await page.goto('/');
-	const walk = walker(page, visit, language);
+	const walk = walker(page, language, visit);
 	for (const leg of [planMonth, emptyTabs, spend, adjust, goalsAndCharts, settings])
 		await leg(walk);
 }
