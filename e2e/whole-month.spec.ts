@@ -46,7 +46,7 @@ for (const [language, bank] of Object.entries(BANKS)) {
 		await tap('onboarding.guest');
 		await paste(bank.salary);
 		await holding('11,500').click();
-		await expect(text(page, t('plan.noExpenses'))).toBeVisible();
+		await expect(text(page, t('plan.empty'))).toBeVisible();
 		for (const topic of ['rent', 'groceries', 'fuel', 'dining', 'phone', 'family'])
 			await chip(topic).click();
 		await tap('plan.starters.next');

@@ -61,7 +61,7 @@ export function EmptyPlan({ summary }: { summary: MonthSummary }) {
 	return (
 		<Box className="gap-2.5 border-t border-line p-gutter">
 			<Text size="lead" weight="semibold">
-				{t(summary.plan ? 'plan.noExpenses' : 'plan.empty')}
+				{t('plan.empty')}
 			</Text>
 			{summary.idle.length === 0 && <StarterPicker />}
 		</Box>

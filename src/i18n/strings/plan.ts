@@ -19,7 +19,6 @@ export const plan = bilingual(
 		overPlanned: 'Over-planned',
 		overPlannedBy: 'Your budgets add up to {{amount}} more than your salary.',
 		empty: 'Add your salary and first expense.',
-		noExpenses: 'Now add your first expense.',
 		unassigned: 'Unassigned',
 		starters: {
 			hint: 'Tap what you pay for, then set each budget.',
@@ -102,7 +101,6 @@ export const plan = bilingual(
 		overPlanned: 'الخطة تتجاوز الراتب',
 		overPlannedBy: 'مجموع ميزانياتك يزيد على راتبك بمقدار {{amount}}.',
 		empty: 'أضف راتبك وأول بند من مصروفاتك.',
-		noExpenses: 'أضف الآن أول بند من مصروفاتك.',
 		unassigned: 'غير مصنّفة',
 		starters: {
 			hint: 'اختر ما تصرف عليه، ثم حدّد ميزانية كل بند.',
