@@ -8,9 +8,17 @@ import { keptRead, type Follow } from './kept-reads';
 import { builtOnce, isLive, type Sql } from './rows';
 import { transactions } from './schema';
 
-type Group = Spending & { firstChargeAt: string | null };
+const ZERO = '0'.charCodeAt(0);
 
 const numbers = (json: string): number[] => JSON.parse(json);
+
+/** Days come as two digits each, run together, which SQLite writes faster than an array. */
+function dayNumbers(digits: string): number[] {
+	const digit = (at: number) => digits.charCodeAt(at) - ZERO;
+	const days: number[] = [];
+	for (let at = 0; at < digits.length; at += 2) days.push(10 * digit(at) + digit(at + 1));
+	return days;
+}
 
 /** Read from the covering index alone. */
 const spendingIn = builtOnce((db) => {
@@ -19,9 +27,8 @@ const spendingIn = builtOnce((db) => {
 		.select({
 			month,
 			expenseId,
-			days: sql`json_group_array(substr(${occurredAt}, 9, 2) + 0)`.mapWith(numbers),
+			days: sql`group_concat(substr(${occurredAt}, 9, 2), '')`.mapWith(dayNumbers),
 			amounts: sql`json_group_array(${amount})`.mapWith(numbers),
-			firstChargeAt: sql<string | null>`min(${occurredAt}) filter (where ${amount} > 0)`,
 		})
 		.from(transactions)
 		.where(and(isLive(transactions), eq(month, sql.placeholder('month'))))
@@ -29,13 +36,14 @@ const spendingIn = builtOnce((db) => {
 		.prepare();
 });
 
-/** Undefined where the new row would be the first charge, whose place only the index knows. */
+/** Undefined where the new row could be the first charge, whose place only the index knows. */
 function withPayment(
-	groups: Group[] | undefined,
+	groups: Spending[] | undefined,
 	{ expenseId, occurredAt, amount }: Transaction
-): Group[] | undefined {
+): Spending[] | undefined {
 	const own = groups?.find((group) => group.expenseId === expenseId);
-	if (!own?.firstChargeAt || occurredAt <= own.firstChargeAt) return undefined;
+	const firstChargeDay = own?.days[own.amounts.findIndex((paid) => paid > 0)];
+	if (!own || !firstChargeDay || dayNumber(occurredAt) <= firstChargeDay) return undefined;
 	const days = [...own.days, dayNumber(occurredAt)];
 	const amounts = [...own.amounts, amount];
 	return groups?.map((group) => (group === own ? { ...own, days, amounts } : group));
@@ -43,7 +51,7 @@ function withPayment(
 
 /** A new transaction joins its group. An edit or a deletion has the month read again. */
 const followPayments =
-	(month: Month): Follow<Group[]> =>
+	(month: Month): Follow<Spending[]> =>
 	(groups, change) => {
 		if (change.entity !== 'transaction') return groups;
 		const counts = (row: Transaction) => !row.deleted && monthOf(row.occurredAt) === month;
@@ -57,7 +65,7 @@ export async function readSpending(db: Sql, first: Month, last: Month): Promise<
 	for (let month = first; month <= last; month = shiftMonth(month, 1)) {
 		const read = () => spendingIn(db).all({ month });
 		groups.push(
-			...(await keptRead<Group[]>(db, `spending ${month}`, followPayments(month), read))
+			...(await keptRead<Spending[]>(db, `spending ${month}`, followPayments(month), read))
 		);
 	}
 	return groups;
